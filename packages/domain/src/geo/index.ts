@@ -1,0 +1,4 @@
+export * from './angles';
+export * from './format-direction';
+export * from './format-coordinates';
+export * from './schemas';

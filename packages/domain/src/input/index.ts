@@ -1,0 +1,3 @@
+export * from './parse-coordinates';
+export * from './parse-decimal';
+export * from './typed-text';

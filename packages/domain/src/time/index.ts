@@ -1,0 +1,5 @@
+export * from './durations';
+export * from './format-time';
+export * from './intervals';
+export * from './local-days';
+export * from './time-zones';
