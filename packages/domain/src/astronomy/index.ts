@@ -6,3 +6,5 @@ export { getBodyPosition, sampleBodyPositions, type BodyPosition } from './posit
 export * from './rise-set';
 export type { CelestialBody, SkyObject } from './sky-objects';
 export * from './sun-events';
+export * from './direct-sun';
+export * from './labels';
