@@ -1,0 +1,21 @@
+import { Alert } from 'react-native';
+import type { Dialogs } from '../services/dialogs';
+
+export const nativeDialogs: Dialogs = {
+  requestConfirmation: ({ title, message, confirmLabel, isDestructive }) =>
+    new Promise((resolve) => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: 'Cancel', style: 'cancel', onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? 'destructive' : 'default',
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};

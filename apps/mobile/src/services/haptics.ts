@@ -1,0 +1,4 @@
+export type Haptics = {
+  playTick: () => void;
+  playSuccess: () => void;
+};

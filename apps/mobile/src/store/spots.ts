@@ -1,0 +1,44 @@
+import { getUniqueId, type Store } from 'tinybase';
+import { lastLocationSetting, SPOT_OWNED_TABLES, spotsTable, type Spot } from './schema';
+
+export type SpotFields = Omit<Spot, 'id' | 'horizonProfileId' | 'createdAt' | 'updatedAt'>;
+
+export function createSpot(store: Store, fields: SpotFields, nowMs: number): Spot {
+  const createdAt = new Date(nowMs).toISOString();
+  const spot = {
+    ...fields,
+    id: getUniqueId(),
+    horizonProfileId: null,
+    createdAt,
+    updatedAt: createdAt,
+  };
+  spotsTable.setRow(store, spot);
+  return spot;
+}
+
+export function updateSpot(
+  store: Store,
+  spot: Spot,
+  fields: Partial<SpotFields>,
+  nowMs: number,
+): void {
+  spotsTable.setRow(store, { ...spot, ...fields, updatedAt: new Date(nowMs).toISOString() });
+}
+
+/** Deletes `spot` with every row that it owns. If it is selected, its position stays selected. */
+export function deleteSpot(store: Store, spot: Spot): void {
+  store.transaction(() => {
+    for (const table of SPOT_OWNED_TABLES) {
+      for (const { id, spotId } of table.getContent(store).rows) {
+        if (spotId === spot.id) table.deleteRow(store, id);
+      }
+    }
+    spotsTable.deleteRow(store, spot.id);
+
+    const selection = lastLocationSetting.getValue(store);
+    if (selection?.kind === 'spot' && selection.spotId === spot.id) {
+      const { lat, lon, name, timeZone } = spot;
+      lastLocationSetting.setValue(store, { kind: 'manual', lat, lon, name, timeZone });
+    }
+  });
+}
