@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../ui/notice';
+
+type InvalidRowsNoticeProps = {
+  invalidRowCount: number;
+  /** The singular noun for one row: "spot". */
+  itemName: string;
+};
+
+/** Every list of saved data reports the rows that failed validation. */
+export function InvalidRowsNotice({
+  invalidRowCount,
+  itemName,
+}: InvalidRowsNoticeProps): ReactElement | null {
+  if (invalidRowCount === 0) return null;
+  const subject =
+    invalidRowCount === 1 ? `1 saved ${itemName} is` : `${invalidRowCount} saved ${itemName}s are`;
+  return (
+    <Notice isError message={`${subject} damaged and cannot be shown. Nothing has been deleted.`} />
+  );
+}

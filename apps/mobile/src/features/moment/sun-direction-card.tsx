@@ -1,0 +1,59 @@
+import { getBodyPosition } from '@golden-hour/domain/astronomy';
+import { formatAltitude, formatAzimuth, formatCompassName } from '@golden-hour/domain/geo';
+import { formatIsoTime, formatTime, getLocalDate, getLocalTimeMs } from '@golden-hour/domain/time';
+import { useState, type ReactElement } from 'react';
+import { CompassRose } from '../../components/compass-rose';
+import { useTimeFormat } from '../../hooks/use-clock';
+import { useServices } from '../../services/services';
+import type { PlanningLocation } from '../../store/planning-location';
+import { TextButton } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+
+type SunDirectionCardProps = {
+  location: PlanningLocation;
+  timeMs: number;
+  onChangeTime: (timeMs: number) => void;
+};
+
+export function SunDirectionCard({
+  location,
+  timeMs,
+  onChangeTime,
+}: SunDirectionCardProps): ReactElement {
+  const { DateTimePicker } = useServices();
+  const { timeZone } = location;
+  const timeFormat = useTimeFormat(timeZone);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { azimuthDeg, altitudeDeg } = getBodyPosition('sun', location, timeMs);
+
+  function confirmTime(isoTime: string): void {
+    setIsPickerOpen(false);
+    onChangeTime(getLocalTimeMs(getLocalDate(timeMs, timeZone), isoTime, timeZone));
+  }
+
+  return (
+    <Card>
+      <Row gap="lg">
+        <CompassRose sunAzimuthDeg={azimuthDeg} />
+        <Column gap="none" isFlexible>
+          <Text variant="heading">At {formatTime(timeMs, timeFormat)}</Text>
+          <Text color="secondaryText">
+            Sun {formatAltitude(altitudeDeg, 0)}, in the {formatCompassName(azimuthDeg)} (
+            {formatAzimuth(azimuthDeg)})
+          </Text>
+          <TextButton label="Change time" onPress={() => setIsPickerOpen(true)} />
+        </Column>
+      </Row>
+      {isPickerOpen && (
+        <DateTimePicker
+          mode="time"
+          value={formatIsoTime(timeMs, timeZone)}
+          onConfirm={confirmTime}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DateSelectionProvider } from '../../hooks/use-selected-date';
+import { ServicesContext, type Services } from '../../services/services';
+import { AppThemeProvider } from './app-theme-provider';
+import { SaveFailureBanner } from './save-failure-banner';
+import { StoreGate } from './store-gate';
+import { usePositionRefresh } from './use-position-refresh';
+
+/** Work that continues on every screen. */
+function AppEffects(): null {
+  usePositionRefresh();
+  return null;
+}
+
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StoreGate>
+              <AppThemeProvider>
+                <DateSelectionProvider>{children}</DateSelectionProvider>
+                <SaveFailureBanner />
+                <AppEffects />
+              </AppThemeProvider>
+            </StoreGate>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

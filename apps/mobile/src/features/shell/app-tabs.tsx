@@ -1,0 +1,42 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../../ui/icon';
+import { useColors } from '../../ui/theme';
+import { fontSize } from '../../ui/tokens';
+
+const TABS = [{ name: 'index', title: 'Today', glyph: Sunrise }];
+
+const TAB_BAR_HEIGHT = 56;
+
+export function AppTabs(): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accentText,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarLabelStyle: { fontSize: fontSize.caption },
+        tabBarStyle: { backgroundColor: colors.surface, height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, title, glyph }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: `${title} tab`,
+            tabBarIcon: ({ focused }) => (
+              <Icon glyph={glyph} size={22} color={focused ? 'accentText' : 'secondaryText'} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,39 @@
+import { findDirectSunLimit, findNextLightWindow } from '@golden-hour/domain/astronomy';
+import { getMidpointMs, MINUTE_MS } from '@golden-hour/domain/time';
+import { useMemo, type ReactElement } from 'react';
+import { useTimeFormat } from '../../hooks/use-clock';
+import type { PlanningLocation } from '../../store/planning-location';
+import { HeroCard } from '../../ui/hero-card';
+import { summarizeLightWindow } from './light-window-summary';
+import { openMoment } from './open-moment';
+
+type LightWindowCardProps = { location: PlanningLocation; focusMs: number; isLive: boolean };
+
+/** The golden or blue hour in progress at `focusMs`, or else the next one. */
+export function LightWindowCard({ location, focusMs, isLive }: LightWindowCardProps): ReactElement {
+  const timeFormat = useTimeFormat(location.timeZone);
+  // Times are shown to the nearest minute, so a window is over half a minute before its end.
+  const lightWindow = useMemo(
+    () => findNextLightWindow(location, focusMs + MINUTE_MS / 2),
+    [location, focusMs],
+  );
+  const directSunLimit = useMemo(
+    () => findDirectSunLimit(location, lightWindow, location.horizonPoints),
+    [location, lightWindow],
+  );
+  const summary = summarizeLightWindow({
+    lightWindow,
+    directSunLimit,
+    focusMs,
+    isLive,
+    timeFormat,
+  });
+
+  return (
+    <HeroCard
+      tone={lightWindow.phase}
+      {...summary}
+      onPress={() => openMoment(getMidpointMs(lightWindow))}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import { geoLocationSchema } from '@golden-hour/domain/geo';
+import { isValidTimeZone } from '@golden-hour/domain/time';
+import { z } from 'zod';
+
+const listSchema = z.string().transform((text) => text.split(','));
+
+/** The query of the launch URL, which sets the initial state of the fakes. */
+export const launchOptionsSchema = z.object({
+  /** The clock starts at this instant and runs on. */
+  now: z.iso.datetime({ offset: true }).transform(Date.parse).optional(),
+  /** "lat,lon" of the device. */
+  location: listSchema
+    .transform(([lat, lon]) => ({ lat: Number(lat), lon: Number(lon) }))
+    .pipe(geoLocationSchema)
+    .prefault('38.7804,-9.4989'),
+  /** Defaults to the zone at `location`. */
+  timeZone: z.string().refine(isValidTimeZone).optional(),
+  hourCycle: z.enum(['12', '24']).default('24'),
+  denied: listSchema.pipe(z.array(z.enum(['location', 'camera', 'notifications']))).default([]),
+  gps: z.enum(['found', 'disabled', 'unavailable']).default('found'),
+  storage: z.enum(['working', 'unreadable', 'full']).default('working'),
+  offline: z.stringbool().default(false),
+});
+
+export type LaunchOptions = z.output<typeof launchOptionsSchema>;

@@ -1,0 +1,17 @@
+import { format } from 'node:util';
+
+// These libraries measure native views, and each ships a mock for Jest.
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// A React warning fails the test that caused it.
+const warnings = [];
+console.error = console.warn = (...parts) => warnings.push(format(...parts));
+afterEach(() => {
+  if (warnings.length > 0) throw new Error(warnings.splice(0).join('\n\n'));
+});
