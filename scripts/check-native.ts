@@ -1,0 +1,86 @@
+// Checks what can be checked about the phone builds without a platform SDK.
+import assert from 'node:assert';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { z } from 'zod';
+
+const APP_DIRECTORY = 'apps/mobile';
+const DEV_APP_DIRECTORY = 'dev/mobile';
+
+/** Text that `expo prebuild` must generate, by file. */
+const EXPECTED_NATIVE_CONTENT = {
+  'ios/GoldenHour/Info.plist': ['NSLocationWhenInUseUsageDescription'],
+  'android/app/src/main/AndroidManifest.xml': ['ACCESS_FINE_LOCATION'],
+};
+
+/** Permissions that a config plugin adds unless it is told not to. */
+const FORBIDDEN_IOS_PERMISSIONS = /NSMicrophoneUsage|NSLocationAlways|NSReminders/;
+
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+function runExpo(projectDirectory: string, args: string[]): void {
+  execFileSync('npx', ['expo', ...args], {
+    cwd: projectDirectory,
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_GIT_STATUS: '1',
+    },
+  });
+}
+
+/** Exports the Hermes bundle for `platform`, and returns the paths of the files in it. */
+function exportBundle(projectDirectory: string, platform: string): string[] {
+  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'golden-hour-export-'));
+  try {
+    runExpo(projectDirectory, [
+      'export',
+      '--platform',
+      platform,
+      '--source-maps',
+      '--output-dir',
+      outputDirectory,
+    ]);
+    const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
+    const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.hbc.map'));
+    assert(sourceMapName, `${bundleDirectory} contains no Hermes source map`);
+    const sourceMapJson = readFileSync(path.join(bundleDirectory, sourceMapName), 'utf8');
+    return sourceMapSchema.parse(JSON.parse(sourceMapJson)).sources;
+  } finally {
+    rmSync(outputDirectory, { recursive: true, force: true });
+  }
+}
+
+function isDevFile(filePath: string): boolean {
+  return /(^|\/)dev\//.test(filePath) && !filePath.includes('node_modules');
+}
+
+function readNativeFile(filePath: string): string {
+  return readFileSync(path.join(APP_DIRECTORY, filePath), 'utf8');
+}
+
+for (const platform of ['ios', 'android']) {
+  const devFiles = exportBundle(APP_DIRECTORY, platform).filter(isDevFile);
+  assert(
+    devFiles.length === 0,
+    `The ${platform} production bundle contains ${devFiles.join(', ')}`,
+  );
+}
+assert(
+  exportBundle(DEV_APP_DIRECTORY, 'ios').some(isDevFile),
+  'isDevFile matches no file of the dev bundle',
+);
+
+runExpo(APP_DIRECTORY, ['prebuild', '--clean', '--no-install']);
+for (const [filePath, expectedTexts] of Object.entries(EXPECTED_NATIVE_CONTENT)) {
+  const missingTexts = expectedTexts.filter((text) => !readNativeFile(filePath).includes(text));
+  assert(missingTexts.length === 0, `${filePath} lacks ${missingTexts.join(', ')}`);
+}
+assert.doesNotMatch(readNativeFile('ios/GoldenHour/Info.plist'), FORBIDDEN_IOS_PERMISSIONS);
+
+console.log('The bundles export, and the native projects have the expected content.');
