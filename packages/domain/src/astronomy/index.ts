@@ -8,3 +8,4 @@ export type { CelestialBody, SkyObject } from './sky-objects';
 export * from './sun-events';
 export * from './direct-sun';
 export * from './labels';
+export * from './moon-phase';
