@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import type { Services } from '../services/services';
+import { createApiClient } from './api-client';
+import { createHttpEventSink } from './http-event-sink';
+import { createHttpForecastSource } from './http-forecast-source';
+import { createHttpGeocoder } from './http-geocoder';
+import { createHttpTreatmentSource } from './http-treatment-source';
+
+type HttpServices = Pick<Services, 'eventSink' | 'forecastSource' | 'geocoder' | 'treatmentSource'>;
+
+const baseUrlSchema = z.url({
+  protocol: /^https?$/,
+  error: ({ input }) => `EXPO_PUBLIC_API_URL must be an HTTP(S) URL, received ${String(input)}`,
+});
+
+/** Returns the services that the server at `baseUrl` provides. */
+export function createHttpServices(baseUrl: string | undefined): HttpServices {
+  const apiClient = createApiClient(baseUrlSchema.parse(baseUrl));
+  return {
+    eventSink: createHttpEventSink(apiClient),
+    forecastSource: createHttpForecastSource(apiClient),
+    geocoder: createHttpGeocoder(apiClient),
+    treatmentSource: createHttpTreatmentSource(apiClient),
+  };
+}

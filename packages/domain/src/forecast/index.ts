@@ -1,0 +1,2 @@
+export * from './forecast-area';
+export * from './weather';
