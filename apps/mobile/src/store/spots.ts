@@ -1,5 +1,12 @@
 import { getUniqueId, type Store } from 'tinybase';
-import { lastLocationSetting, SPOT_OWNED_TABLES, spotsTable, type Spot } from './schema';
+import { getHorizonProfileId } from './horizon-profiles';
+import {
+  horizonProfilesTable,
+  lastLocationSetting,
+  SPOT_OWNED_TABLES,
+  spotsTable,
+  type Spot,
+} from './schema';
 
 export type SpotFields = Omit<Spot, 'id' | 'horizonProfileId' | 'createdAt' | 'updatedAt'>;
 
@@ -16,13 +23,20 @@ export function createSpot(store: Store, fields: SpotFields, nowMs: number): Spo
   return spot;
 }
 
+/** A terrain profile describes one position, so moving the spot deletes it. */
 export function updateSpot(
   store: Store,
   spot: Spot,
   fields: Partial<SpotFields>,
   nowMs: number,
-): void {
-  spotsTable.setRow(store, { ...spot, ...fields, updatedAt: new Date(nowMs).toISOString() });
+): Spot {
+  const updatedSpot = { ...spot, ...fields, updatedAt: new Date(nowMs).toISOString() };
+  const isMoved = updatedSpot.lat !== spot.lat || updatedSpot.lon !== spot.lon;
+  store.transaction(() => {
+    spotsTable.setRow(store, updatedSpot);
+    if (isMoved) horizonProfilesTable.deleteRow(store, getHorizonProfileId(spot.id, 'terrain'));
+  });
+  return updatedSpot;
 }
 
 /** Deletes `spot` with every row that it owns. If it is selected, its position stays selected. */

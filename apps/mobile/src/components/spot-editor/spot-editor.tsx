@@ -1,0 +1,74 @@
+import { getLengthSymbol } from '@golden-hour/domain/units';
+import type { ReactElement } from 'react';
+import { useConfirmedClose } from '../../hooks/use-discard-confirmation';
+import { useServices } from '../../services/services';
+import type { PlanningLocation } from '../../store/planning-location';
+import { unitsSetting, type Spot } from '../../store/schema';
+import { createSpot, updateSpot, type SpotFields } from '../../store/spots';
+import { useSetting, useStore } from '../../store/store-hooks';
+import { Button } from '../../ui/button';
+import { Notice } from '../../ui/notice';
+import { ScrollContent } from '../../ui/scroll-content';
+import { Sheet } from '../../ui/sheet';
+import { NumberField, TextField } from '../../ui/text-field';
+import { CoordinatesField } from '../coordinates-field';
+import { FacingField } from './facing-field';
+import { TimeZoneField } from './time-zone-field';
+import { useSpotForm } from './use-spot-form';
+
+type SpotEditorProps = {
+  /** Its `spot` is edited. Without one, a spot is created at this location. */
+  location: PlanningLocation;
+  onSaved?: (spot: Spot) => void;
+  /** Also called after `onSaved`. */
+  onClose: () => void;
+};
+
+function createInitialFields(location: PlanningLocation): SpotFields {
+  const { lat, lon, timeZone, name } = location;
+  return { name, lat, lon, timeZone, elevationM: null, facingAzimuthDeg: null };
+}
+
+export function SpotEditor({ location, onSaved, onClose }: SpotEditorProps): ReactElement {
+  const { clock, haptics } = useServices();
+  const store = useStore();
+  const [units] = useSetting(unitsSetting);
+  const { spot, horizonPoints } = location;
+  const form = useSpotForm(spot ?? createInitialFields(location), units);
+  const requestClose = useConfirmedClose(form.hasChanges, onClose);
+
+  function saveSpot(): void {
+    const fields = form.validateFields();
+    if (!fields) return;
+    const savedSpot = spot
+      ? updateSpot(store, spot, fields, clock.getNowMs())
+      : createSpot(store, fields, clock.getNowMs());
+    haptics.playSuccess();
+    onSaved?.(savedSpot);
+    onClose();
+  }
+
+  return (
+    <Sheet title={spot ? 'Edit spot' : 'New spot'} onClose={requestClose}>
+      <ScrollContent>
+        <TextField label="Name" autoCapitalize="words" {...form.name.inputProps} />
+        <FacingField field={form.facing} />
+        <CoordinatesField field={form.coordinates} />
+        {form.coordinates.isEdited && horizonPoints.length > 0 && (
+          <Notice message="The horizon belongs to the old position. Saving removes a terrain horizon and keeps your own scan." />
+        )}
+        <NumberField
+          label={`Elevation (${getLengthSymbol(units)})`}
+          placeholder="Optional"
+          {...form.elevation.inputProps}
+        />
+        <TimeZoneField
+          location={form.location}
+          text={form.timeZoneText}
+          onChangeText={form.setTimeZoneText}
+        />
+        <Button label="Save spot" onPress={saveSpot} />
+      </ScrollContent>
+    </Sheet>
+  );
+}

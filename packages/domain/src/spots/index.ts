@@ -1,0 +1,4 @@
+export * from './light-side';
+export * from './nearby-time-zones';
+export * from './spot-fields';
+export * from './spot-search';
