@@ -1,0 +1,102 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import sniffEncoding from 'html-encoding-sniffer';
+import { createDocumentReader, type OtherContent } from './document-reader';
+import { MAX_FILE_BYTE_COUNT, MAX_POINT_COUNT } from './limits';
+import type { RawPoint } from './point-fields';
+import { SpotFileError } from './spot-file-error';
+import { isZipArchive, unzipDocuments } from './unzip-documents';
+import { shortenName, validatePoint, type ImportedSpot, type SkipReason } from './validate-point';
+
+export type { OtherContent };
+
+/** `name` is empty for an unnamed point. */
+export type SkippedPoint = { name: string; reason: SkipReason };
+
+export type SpotFile = {
+  spots: ImportedSpot[];
+  skippedPoints: SkippedPoint[];
+  skippedCount: number;
+  /** Spots whose elevation or facing direction was unusable, and is left out. */
+  incompleteCount: number;
+  otherContent: Set<OtherContent>;
+};
+
+export type ProgressOptions = {
+  signal?: AbortSignal;
+  /** Receives a fraction in [0, 1]. It is awaited, so it can yield to the user interface. */
+  onProgress?: (fraction: number) => void | Promise<void>;
+};
+
+/** One chunk takes about a frame to parse without a JIT. */
+const CHUNK_BYTE_COUNT = 16_384;
+
+/** Ends one step of a long task. Rejects when `signal` has aborted. */
+export async function reportProgress(
+  fraction: number,
+  { signal, onProgress }: ProgressOptions,
+): Promise<void> {
+  await onProgress?.(fraction);
+  // React Native's AbortSignal has no `throwIfAborted`.
+  if (signal?.aborted) throw new Error('signal was aborted');
+}
+
+function* decodeChunks(bytes: Uint8Array): Generator<{ text: string; byteCount: number }> {
+  try {
+    const decoder = new TextDecoder(sniffEncoding(bytes, { xml: true }), { fatal: true });
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+      const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
+      yield { text: decoder.decode(chunk, { stream: true }), byteCount: chunk.length };
+    }
+  } catch (cause) {
+    throw new SpotFileError('invalidEncoding', { cause });
+  }
+}
+
+function addPoint(file: SpotFile, point: RawPoint): void {
+  const result = validatePoint(point);
+  if (result.kind === 'skipped') {
+    file.skippedPoints.push({ name: shortenName(point.name), reason: result.reason });
+    file.skippedCount += 1;
+    return;
+  }
+  if (file.spots.length === MAX_POINT_COUNT) throw new SpotFileError('tooManyPoints');
+  file.spots.push(result.spot);
+  if (result.isIncomplete) file.incompleteCount += 1;
+}
+
+/**
+ * Reads the points of a GPX, KML or KMZ file, whose format it detects from the content. Rejects
+ * with a `SpotFileError` when the file as a whole is unusable.
+ */
+export async function parseSpotFile(
+  bytes: Uint8Array,
+  options: ProgressOptions = {},
+): Promise<SpotFile> {
+  if (bytes.length > MAX_FILE_BYTE_COUNT) throw new SpotFileError('tooLarge');
+  const documents = isZipArchive(bytes)
+    ? await unzipDocuments(bytes, () => reportProgress(0, options))
+    : [bytes];
+  const totalByteCount = documents.reduce((sum, { length }) => sum + length, 0);
+  let readByteCount = 0;
+  const file: SpotFile = {
+    spots: [],
+    skippedPoints: [],
+    skippedCount: 0,
+    incompleteCount: 0,
+    otherContent: new Set(),
+  };
+
+  for (const document of documents) {
+    const reader = createDocumentReader({
+      onPoint: (point) => addPoint(file, point),
+      onOtherContent: (content) => file.otherContent.add(content),
+    });
+    for (const { text, byteCount } of decodeChunks(document)) {
+      reader.writeText(text);
+      readByteCount += byteCount;
+      await reportProgress(readByteCount / totalByteCount, options);
+    }
+    reader.verifyEnd();
+  }
+  return file;
+}
