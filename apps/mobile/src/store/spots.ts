@@ -10,15 +10,14 @@ import {
 
 export type SpotFields = Omit<Spot, 'id' | 'horizonProfileId' | 'createdAt' | 'updatedAt'>;
 
-export function createSpot(store: Store, fields: SpotFields, nowMs: number): Spot {
+/** Returns a new spot without saving it. */
+export function buildSpot(fields: SpotFields, nowMs: number): Spot {
   const createdAt = new Date(nowMs).toISOString();
-  const spot = {
-    ...fields,
-    id: getUniqueId(),
-    horizonProfileId: null,
-    createdAt,
-    updatedAt: createdAt,
-  };
+  return { ...fields, id: getUniqueId(), horizonProfileId: null, createdAt, updatedAt: createdAt };
+}
+
+export function createSpot(store: Store, fields: SpotFields, nowMs: number): Spot {
+  const spot = buildSpot(fields, nowMs);
   spotsTable.setRow(store, spot);
   return spot;
 }

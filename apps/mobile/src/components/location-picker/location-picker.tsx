@@ -1,17 +1,19 @@
-import { parseCoordinates } from '@golden-hour/domain/input';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import type { ReactElement } from 'react';
-import { usePositionRequest } from '../../hooks/use-position-request';
+import { getDistanceM } from '@golden-hour/domain/geo';
+import { formatDistance } from '@golden-hour/domain/units';
+import { useState, type ReactElement } from 'react';
+import { useSpotSearch } from '../../hooks/use-spot-search';
 import type { PositionFailure } from '../../services/geolocation';
-import { createManualSelection } from '../../store/planning-location';
-import type { LocationSelection } from '../../store/schema';
-import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { ScrollContent } from '../../ui/scroll-content';
+import { createSpotSelection } from '../../store/planning-location';
+import { lastLocationSetting, unitsSetting, type LocationSelection } from '../../store/schema';
+import { useSetting } from '../../store/store-hooks';
+import { ListRow } from '../../ui/list-row';
+import { SectionTitle } from '../../ui/list-section';
 import { Sheet } from '../../ui/sheet';
-import { useParsedField } from '../../ui/use-parsed-field';
-import { CoordinatesField } from '../coordinates-field';
-import { PositionFailureNotice } from '../position-failure-notice';
+import { VirtualList } from '../../ui/virtual-list';
+import { InvalidRowsNotice } from '../invalid-rows-notice';
+import { LocationOptions } from './location-options';
+import { LocationSearch } from './location-search';
+import { MapLocationChooser } from './map-location-chooser';
 
 type LocationPickerProps = {
   title?: string;
@@ -28,38 +30,55 @@ export function LocationPicker({
   onSelect,
   onClose,
 }: LocationPickerProps): ReactElement {
+  const [lastLocation] = useSetting(lastLocationSetting);
+  const [units] = useSetting(unitsSetting);
+  const [isMapOpen, setIsMapOpen] = useState(false);
+  const [queryText, setQueryText] = useState('');
+  const { spots, invalidRowCount } = useSpotSearch(queryText, lastLocation);
+
   function selectLocation(selection: LocationSelection): void {
     onSelect(selection);
     onClose();
   }
 
-  const position = usePositionRequest(
-    (location) => selectLocation({ kind: 'device', ...location }),
-    initialFailure,
-  );
-  const coordinates = useParsedField('', parseCoordinates);
-
-  function submitCoordinates(): void {
-    if (coordinates.result.ok) selectLocation(createManualSelection(coordinates.result.value));
-    else coordinates.showError();
+  if (isMapOpen) {
+    return (
+      <Sheet title="Choose on the map" onClose={() => setIsMapOpen(false)}>
+        <MapLocationChooser center={lastLocation} onConfirm={selectLocation} />
+      </Sheet>
+    );
   }
 
+  const header = (
+    <>
+      <LocationSearch queryText={queryText} onChangeText={setQueryText} onSelect={selectLocation} />
+      {queryText.trim() === '' && (
+        <LocationOptions
+          initialFailure={initialFailure}
+          onSelect={selectLocation}
+          onOpenMap={() => setIsMapOpen(true)}
+        />
+      )}
+      {spots.length > 0 && <SectionTitle>Saved spots</SectionTitle>}
+    </>
+  );
   return (
     <Sheet title={title} onClose={onClose}>
-      <ScrollContent>
-        {position.failure && <PositionFailureNotice failure={position.failure} />}
-        <Button
-          label="Use my current position"
-          variant="secondary"
-          glyph={LocateFixed}
-          isBusy={position.isPending}
-          onPress={position.startRequest}
-        />
-        <Card>
-          <CoordinatesField field={coordinates} onSubmit={submitCoordinates} />
-          <Button label="Use these coordinates" onPress={submitCoordinates} />
-        </Card>
-      </ScrollContent>
+      <VirtualList
+        header={header}
+        items={spots}
+        getKey={({ id }) => id}
+        renderRow={(spot) => (
+          <ListRow
+            title={spot.name}
+            value={
+              lastLocation ? formatDistance(getDistanceM(lastLocation, spot), units) : undefined
+            }
+            onPress={() => selectLocation(createSpotSelection(spot))}
+          />
+        )}
+        footer={<InvalidRowsNotice invalidRowCount={invalidRowCount} itemName="spot" />}
+      />
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import { getLengthSymbol } from '@golden-hour/domain/units';
 import type { ReactElement } from 'react';
 import { useConfirmedClose } from '../../hooks/use-discard-confirmation';
 import { useServices } from '../../services/services';
-import type { PlanningLocation } from '../../store/planning-location';
+import { hasOwnName, type PlanningLocation } from '../../store/planning-location';
 import { unitsSetting, type Spot } from '../../store/schema';
 import { createSpot, updateSpot, type SpotFields } from '../../store/spots';
 import { useSetting, useStore } from '../../store/store-hooks';
@@ -25,7 +25,8 @@ type SpotEditorProps = {
 };
 
 function createInitialFields(location: PlanningLocation): SpotFields {
-  const { lat, lon, timeZone, name } = location;
+  const { lat, lon, timeZone } = location;
+  const name = hasOwnName(location) ? location.name : '';
   return { name, lat, lon, timeZone, elevationM: null, facingAzimuthDeg: null };
 }
 
@@ -52,7 +53,7 @@ export function SpotEditor({ location, onSaved, onClose }: SpotEditorProps): Rea
     <Sheet title={spot ? 'Edit spot' : 'New spot'} onClose={requestClose}>
       <ScrollContent>
         <TextField label="Name" autoCapitalize="words" {...form.name.inputProps} />
-        <FacingField field={form.facing} />
+        <FacingField field={form.facing} location={form.location} />
         <CoordinatesField field={form.coordinates} />
         {form.coordinates.isEdited && horizonPoints.length > 0 && (
           <Notice message="The horizon belongs to the old position. Saving removes a terrain horizon and keeps your own scan." />

@@ -1,0 +1,1 @@
+export { ImportScreen as default } from '../features/spots/import/import-screen';

@@ -1,0 +1,74 @@
+import { findDirectSunLimit, formatLightWindowName } from '@golden-hour/domain/astronomy';
+import { formatAzimuth, formatBearing, formatCompassName } from '@golden-hour/domain/geo';
+import { getLightSide } from '@golden-hour/domain/spots';
+import { formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/time';
+import { useMemo, type ReactElement } from 'react';
+import { CompassRose } from '../../../components/compass-rose';
+import { TimeZoneLabel } from '../../../components/time-zone-label';
+import { useTimeFormat } from '../../../hooks/use-clock';
+import { Card } from '../../../ui/card';
+import { HeroCard } from '../../../ui/hero-card';
+import { Column, Row } from '../../../ui/layout';
+import { Text } from '../../../ui/text';
+import { useNextLightWindow } from '../use-next-light-window';
+import { EditSpotButton } from './edit-spot-button';
+import { LIGHT_SIDE_TEXT } from './light-side-text';
+import type { SpotSectionProps } from './section-props';
+
+type LightSideCardProps = { facingAzimuthDeg: number; sunAzimuthDeg: number };
+
+function LightSideCard({ facingAzimuthDeg, sunAzimuthDeg }: LightSideCardProps): ReactElement {
+  const { title, effect } = LIGHT_SIDE_TEXT[getLightSide(facingAzimuthDeg, sunAzimuthDeg)];
+  return (
+    <Card>
+      <Row gap="lg">
+        <CompassRose
+          sunAzimuthDeg={sunAzimuthDeg}
+          facingAzimuthDeg={facingAzimuthDeg}
+          topAzimuthDeg={facingAzimuthDeg}
+        />
+        <Column gap="xs" isFlexible>
+          <Text variant="overline" color="secondaryText">
+            Facing {formatBearing(facingAzimuthDeg)}
+          </Text>
+          <Text variant="heading">{title}</Text>
+          <Text color="secondaryText">{effect}</Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+export function NextLightSection({ spot, location }: SpotSectionProps): ReactElement {
+  const timeFormat = useTimeFormat(spot.timeZone);
+  const lightWindow = useNextLightWindow(spot);
+  const sunLimit = useMemo(
+    () => findDirectSunLimit(location, lightWindow, location.horizonPoints),
+    [location, lightWindow],
+  );
+
+  const { startMs, azimuthDeg } = lightWindow;
+  const directionText = `light from the ${formatCompassName(azimuthDeg)}, ${formatAzimuth(azimuthDeg)}`;
+  const lines = [`${formatDate(startMs, spot.timeZone)} · ${directionText}`];
+  if (sunLimit) {
+    const verb = sunLimit.type === 'set' ? 'ends' : 'starts';
+    lines.push(`Direct sun ${verb} at ${formatTime(sunLimit.timeMs, timeFormat)}`);
+  }
+
+  return (
+    <>
+      <TimeZoneLabel timeZone={spot.timeZone} timeMs={startMs} />
+      <HeroCard
+        tone={lightWindow.phase}
+        overline={formatLightWindowName(lightWindow)}
+        headline={formatTimeRange(lightWindow, timeFormat)}
+        lines={lines}
+      />
+      {spot.facingAzimuthDeg === null ? (
+        <EditSpotButton label="Add the direction you face" location={location} />
+      ) : (
+        <LightSideCard facingAzimuthDeg={spot.facingAzimuthDeg} sunAzimuthDeg={azimuthDeg} />
+      )}
+    </>
+  );
+}

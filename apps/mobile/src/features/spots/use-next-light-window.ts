@@ -1,0 +1,15 @@
+import { findNextLightWindow, type LightWindow } from '@golden-hour/domain/astronomy';
+import { MINUTE_MS } from '@golden-hour/domain/time';
+import { useMemo } from 'react';
+import { useNowMs } from '../../hooks/use-clock';
+import { useSelectedDate } from '../../hooks/use-selected-date';
+import type { Spot } from '../../store/schema';
+
+/** Returns the next light window at `spot`, or the first one of a selected date other than today. */
+export function useNextLightWindow(spot: Spot): LightWindow {
+  const nowMs = useNowMs();
+  const { day, isToday } = useSelectedDate(spot.timeZone);
+  // Times are shown to the nearest minute, so a window is over half a minute before its end.
+  const fromMs = isToday ? nowMs + MINUTE_MS / 2 : day.startMs;
+  return useMemo(() => findNextLightWindow(spot, fromMs), [spot, fromMs]);
+}
