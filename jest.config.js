@@ -55,6 +55,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createNodeProject('domain', ['packages']),
+    createNodeProject('server', ['apps/server', 'dev/server', 'tests/integration']),
     createMobileProject('ios'),
     createMobileProject('android'),
     createNodeProject('e2e', ['tests/e2e']),

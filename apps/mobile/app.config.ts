@@ -3,6 +3,20 @@ import type { ExpoConfig } from 'expo/config';
 /** The bundle identifier and package name. The owner sets it for store builds. */
 const APP_ID = process.env.APP_ID ?? 'com.example.goldenhour';
 const BACKGROUND_COLOR = '#0B0E1A';
+const CAMERA_PURPOSE =
+  'The camera lets you aim at the skyline and measure the light on a face. Its pictures stay on this phone.';
+const MOTION_PURPOSE = 'The motion sensors tell which way the camera points.';
+
+/** The files that other apps can open in this one. */
+const SPOT_FILE_TYPES = [
+  { extension: 'gpx', uti: 'com.topografix.gpx', mimeType: 'application/gpx+xml' },
+  {
+    extension: 'kml',
+    uti: 'com.google.earth.kml',
+    mimeType: 'application/vnd.google-earth.kml+xml',
+  },
+  { extension: 'kmz', uti: 'com.google.earth.kmz', mimeType: 'application/vnd.google-earth.kmz' },
+];
 
 const config: ExpoConfig = {
   name: 'Golden Hour',
@@ -17,10 +31,43 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Spots',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: SPOT_FILE_TYPES.map(({ uti }) => uti),
+        },
+      ],
+      UTImportedTypeDeclarations: SPOT_FILE_TYPES.map(({ extension, uti, mimeType }) => ({
+        UTTypeIdentifier: uti,
+        UTTypeConformsTo: ['public.data'],
+        UTTypeTagSpecification: {
+          'public.filename-extension': [extension],
+          'public.mime-type': [mimeType],
+        },
+      })),
+    },
   },
   android: {
     package: APP_ID,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        // Android has no MIME type for GPX, so most apps send those files as binary data.
+        data: [...SPOT_FILE_TYPES, { mimeType: 'application/octet-stream' }].map(
+          ({ mimeType }) => ({ scheme: 'content', mimeType }),
+        ),
+      },
+    ],
     adaptiveIcon: { foregroundImage: './assets/symbol.png', backgroundColor: BACKGROUND_COLOR },
+    permissions: [
+      // Without it, Android 12 and later sample the motion sensors at about 5 Hz.
+      'android.permission.HIGH_SAMPLING_RATE_SENSORS',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+    ],
     // Libraries declare these, and the app needs none of them.
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
@@ -32,6 +79,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    '@maplibre/maplibre-react-native',
+    ['expo-notifications', { icon: './assets/symbol.png', color: '#F5A83C' }],
     [
       'expo-splash-screen',
       { image: './assets/symbol.png', imageWidth: 240, backgroundColor: BACKGROUND_COLOR },
@@ -43,6 +92,26 @@ const config: ExpoConfig = {
           'Your position gives the light times and the forecast for exactly where you stand.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        motionUsagePermission: MOTION_PURPOSE,
+      },
+    ],
+    ['expo-sensors', { motionPermission: MOTION_PURPOSE }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_PURPOSE,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Light Match reads the light in a photo that you choose. The photo stays on this phone.',
+        cameraPermission: CAMERA_PURPOSE,
+        microphonePermission: false,
       },
     ],
   ],

@@ -1,4 +1,4 @@
-import { geoLocationSchema } from '@golden-hour/domain/geo';
+import { directionSchema, geoLocationSchema } from '@golden-hour/domain/geo';
 import { isValidTimeZone } from '@golden-hour/domain/time';
 import { z } from 'zod';
 
@@ -16,10 +16,25 @@ export const launchOptionsSchema = z.object({
   /** Defaults to the zone at `location`. */
   timeZone: z.string().refine(isValidTimeZone).optional(),
   hourCycle: z.enum(['12', '24']).default('24'),
-  denied: listSchema.pipe(z.array(z.enum(['location', 'camera', 'notifications']))).default([]),
+  denied: listSchema
+    .pipe(z.array(z.enum(['location', 'camera', 'notifications', 'exactAlarms'])))
+    .default([]),
   gps: z.enum(['found', 'disabled', 'unavailable']).default('found'),
+  /** "azimuth,altitude" of the rear camera. */
+  orientation: listSchema
+    .transform(([azimuth, altitude]) => ({
+      azimuthDeg: Number(azimuth),
+      altitudeDeg: Number(altitude),
+    }))
+    .pipe(directionSchema)
+    .prefault('270,4'),
+  compass: z.enum(['high', 'low', 'none']).default('high'),
   storage: z.enum(['working', 'unreadable', 'full']).default('working'),
   offline: z.stringbool().default(false),
+  /** `fake` needs no dev server, and its sample weather follows `now`. */
+  server: z.enum(['dev', 'fake']).default('dev'),
+  /** One sky for every hour of the forecast. It implies `server=fake`. */
+  weather: z.enum(['clear', 'broken', 'windy', 'overcast', 'fog', 'rain', 'drizzle']).optional(),
 });
 
 export type LaunchOptions = z.output<typeof launchOptionsSchema>;

@@ -1,6 +1,6 @@
 import { startPreview } from './testing/preview';
 
-const LAUNCH_OPTIONS = { now: '2027-04-09T17:51:00Z' };
+const LAUNCH_OPTIONS = { now: '2027-04-09T17:51:00Z', server: 'fake' };
 
 jest.setTimeout(300_000);
 

@@ -11,6 +11,7 @@ export type FakeConnectivity = Connectivity & {
 export function createFakeConnectivity(isInitiallyOnline: boolean): FakeConnectivity {
   const { getValue: isOnline, setValue, subscribe } = createObservable(isInitiallyOnline);
   return {
+    isOnline: async () => isOnline(),
     setIsOnline: setValue,
     subscribeToReconnect: (listener) =>
       subscribe(() => {

@@ -1,28 +1,55 @@
 import type { Services } from '@golden-hour/mobile/src/services/services';
 import type { LaunchOptions } from '../launch-options';
 import { createFakeAppLifecycle } from './app-lifecycle';
+import { createFakeCamera, createFakeCameraView } from './camera';
 import { createFakeClock } from './clock';
+import { createFakeConnectivity } from './connectivity';
 import { FakeDateTimePicker } from './date-time-picker';
 import { createFakeDialogs, type FakeDialogs } from './dialogs';
+import { createFakeExactAlarms } from './exact-alarms';
+import { createFakeEventSink } from './event-sink';
 import { createFakeExternalLinks } from './external-links';
+import { createFakeFiles } from './files';
+import { createFakeForecastSource } from './forecast-source';
+import { createFakeGeocoder } from './geocoder';
 import { createFakeGeolocation } from './geolocation';
 import { createFakeHaptics } from './haptics';
+import { FakeMapView } from './map-view';
+import { createFakeOrientationSensor } from './orientation-sensor';
+import { createFakePhotoLibrary } from './photo-library';
+import { createFakeNotifications } from './notifications';
 import { createFakeRowStorage, type FakeRowStorage } from './row-storage';
+import { createFakeTreatmentSource } from './treatment-source';
 
 export type FakeServices = Services & { dialogs: FakeDialogs; storage: FakeRowStorage };
 
 export function createFakeServices(options: LaunchOptions): FakeServices {
   const clock = createFakeClock(options);
+  const connectivity = createFakeConnectivity(!options.offline);
   const dialogs = createFakeDialogs();
+  const orientationSensor = createFakeOrientationSensor(options);
   return {
     appLifecycle: createFakeAppLifecycle(),
+    camera: createFakeCamera(options),
     clock,
     dialogs,
+    exactAlarms: createFakeExactAlarms(options),
+    connectivity,
+    eventSink: createFakeEventSink(connectivity),
     externalLinks: createFakeExternalLinks(),
+    files: createFakeFiles(dialogs),
+    forecastSource: createFakeForecastSource(options, clock, connectivity),
+    geocoder: createFakeGeocoder(connectivity),
     geolocation: createFakeGeolocation(options),
     haptics: createFakeHaptics(),
+    notifications: createFakeNotifications(options, clock),
+    orientationSensor,
+    photoLibrary: createFakePhotoLibrary(dialogs),
     splashScreen: { hide: () => undefined },
     storage: createFakeRowStorage(options.storage),
+    treatmentSource: createFakeTreatmentSource(connectivity),
+    CameraView: createFakeCameraView(orientationSensor),
     DateTimePicker: FakeDateTimePicker,
+    MapView: FakeMapView,
   };
 }

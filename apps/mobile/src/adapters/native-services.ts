@@ -1,24 +1,43 @@
 import * as SplashScreen from 'expo-splash-screen';
 import type { Services } from '../services/services';
 import { nativeAppLifecycle } from './app-lifecycle';
+import { nativeCamera, NativeCameraView } from './camera';
 import { nativeClock } from './clock';
+import { nativeConnectivity } from './connectivity';
 import { NativeDateTimePicker } from './date-time-picker';
 import { nativeDialogs } from './dialogs';
+import { nativeExactAlarms } from './exact-alarms';
 import { nativeExternalLinks } from './external-links';
+import { nativeFiles } from './files';
 import { nativeGeolocation } from './geolocation';
 import { nativeHaptics } from './haptics';
+import { NativeMapView } from './map/map-view';
+import { createHttpServices } from './http-services';
+import { nativeOrientationSensor } from './orientation-sensor';
+import { nativePhotoLibrary } from './photo-library';
+import { createNativeNotifications } from './notifications';
 import { createSqliteRowStorage } from './sqlite-row-storage';
 
 export function createNativeServices(): Services {
   return {
+    ...createHttpServices(process.env.EXPO_PUBLIC_API_URL),
     appLifecycle: nativeAppLifecycle,
+    camera: nativeCamera,
     clock: nativeClock,
+    connectivity: nativeConnectivity,
     dialogs: nativeDialogs,
+    exactAlarms: nativeExactAlarms,
     externalLinks: nativeExternalLinks,
+    files: nativeFiles,
     geolocation: nativeGeolocation,
     haptics: nativeHaptics,
+    notifications: createNativeNotifications(),
+    orientationSensor: nativeOrientationSensor,
+    photoLibrary: nativePhotoLibrary,
     splashScreen: { hide: SplashScreen.hide },
     storage: createSqliteRowStorage(),
+    CameraView: NativeCameraView,
     DateTimePicker: NativeDateTimePicker,
+    MapView: NativeMapView,
   };
 }

@@ -1,24 +1,50 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
+import type { Camera, CameraViewProps } from './camera';
 import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { Dialogs } from './dialogs';
+import type { ExactAlarms } from './exact-alarms';
+import type { EventSink } from './event-sink';
 import type { ExternalLinks } from './external-links';
+import type { ForecastSource } from './forecast-source';
+import type { Geocoder } from './geocoder';
+import type { Files } from './files';
 import type { Geolocation } from './geolocation';
 import type { Haptics } from './haptics';
+import type { MapViewProps } from './map-view';
+import type { OrientationSensor } from './orientation-sensor';
+import type { PhotoLibrary } from './photo-library';
+import type { Notifications } from './notifications';
 import type { RowStorage } from './row-storage';
+import type { TreatmentSource } from './treatment-source';
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
 export type Services = {
   appLifecycle: AppLifecycle;
+  camera: Camera;
   clock: Clock;
+  connectivity: Connectivity;
   dialogs: Dialogs;
+  /** Null on iOS. */
+  exactAlarms: ExactAlarms | null;
+  eventSink: EventSink;
   externalLinks: ExternalLinks;
+  files: Files;
+  forecastSource: ForecastSource;
+  geocoder: Geocoder;
   geolocation: Geolocation;
   haptics: Haptics;
+  notifications: Notifications;
+  orientationSensor: OrientationSensor;
+  photoLibrary: PhotoLibrary;
   splashScreen: { hide: () => void };
   storage: RowStorage;
+  treatmentSource: TreatmentSource;
+  CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  MapView: ComponentType<MapViewProps>;
 };
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -30,9 +30,24 @@ export type SpotRows = {
 
 type ManualSelection = Extract<LocationSelection, { kind: 'manual' }>;
 
+const DEVICE_LOCATION_NAME = 'My location';
+const NAME_FRACTION_DIGITS = 2;
+
+/** False when the name is one that the app made up: "My location", or the coordinates. */
+export function hasOwnName(location: PlanningLocation): boolean {
+  const generatedNames = [DEVICE_LOCATION_NAME, formatCoordinates(location, NAME_FRACTION_DIGITS)];
+  return !generatedNames.includes(location.name);
+}
+
 export function createManualSelection({ lat, lon }: GeoLocation, name?: string): ManualSelection {
   const timeZone = findTimeZone({ lat, lon });
-  return { kind: 'manual', lat, lon, name: name ?? formatCoordinates({ lat, lon }, 2), timeZone };
+  return {
+    kind: 'manual',
+    lat,
+    lon,
+    name: name ?? formatCoordinates({ lat, lon }, NAME_FRACTION_DIGITS),
+    timeZone,
+  };
 }
 
 export function createSpotSelection({ id, lat, lon }: Spot): LocationSelection {
@@ -54,7 +69,7 @@ export function resolvePlanningLocation(
   }
   const flatLocation = { lat: selection.lat, lon: selection.lon, spot: null, horizonPoints: [] };
   if (selection.kind === 'device')
-    return { ...flatLocation, name: 'My location', timeZone: deviceTimeZone };
+    return { ...flatLocation, name: DEVICE_LOCATION_NAME, timeZone: deviceTimeZone };
   // A selected spot whose row is unreadable falls back to its coordinates.
   const { name, timeZone } =
     selection.kind === 'manual' ? selection : createManualSelection(selection);

@@ -1,3 +1,10 @@
+import { filterStopsSchema } from '@golden-hour/domain/exposure';
+import {
+  analyticsEventSchema,
+  DEFAULT_TREATMENTS,
+  forecastSchema,
+  treatmentsSchema,
+} from '@golden-hour/api-contract';
 import { directionSchema, geoLocationSchema } from '@golden-hour/domain/geo';
 import { MIN_HORIZON_POINT_COUNT } from '@golden-hour/domain/horizon';
 import { isValidTimeZone } from '@golden-hour/domain/time';
@@ -35,8 +42,51 @@ const horizonProfileSchema = z.object({
 export type HorizonProfile = z.infer<typeof horizonProfileSchema>;
 export const horizonProfilesTable = defineTable('horizonProfiles', horizonProfileSchema);
 
+const lightTargetSchema = directionSchema.extend({
+  id: z.string(),
+  spotId: z.string(),
+  source: z.enum(['photo', 'manual', 'camera', 'map']),
+  body: z.enum(['sun', 'moon']),
+  warmthK: z.number().nullable(),
+  /** The heading of a photo's camera, clockwise from the sun. */
+  facingOffsetDeg: z.number().nullable(),
+});
+export type LightTarget = z.infer<typeof lightTargetSchema>;
+export const lightTargetsTable = defineTable('lightTargets', lightTargetSchema);
+
+const cachedForecastSchema = z.object({
+  /** "lat,lon" */
+  id: z.string(),
+  /** Null for a location that is not a saved spot. */
+  spotId: z.string().nullable(),
+  forecast: forecastSchema,
+  lastModified: z.string().nullable(),
+  fetchedAtMs: z.number(),
+  expiresAtMs: z.number(),
+});
+export type CachedForecast = z.infer<typeof cachedForecastSchema>;
+export const forecastsTable = defineTable('forecasts', cachedForecastSchema);
+
+export const queuedEventsTable = defineTable('queuedEvents', analyticsEventSchema);
+
 /** The tables whose rows are deleted with the spot that their `spotId` names. */
-export const SPOT_OWNED_TABLES = [horizonProfilesTable];
+export const SPOT_OWNED_TABLES = [forecastsTable, horizonProfilesTable, lightTargetsTable];
+
+export const MAX_FILTER_STACK_NAME_LENGTH = 60;
+const filterStackSchema = z.object({
+  id: z.string(),
+  name: z.string().min(1).max(MAX_FILTER_STACK_NAME_LENGTH),
+  stops: filterStopsSchema,
+});
+export type FilterStack = z.infer<typeof filterStackSchema>;
+export const filterStacksTable = defineTable('filterStacks', filterStackSchema);
+
+/** The exposure being timed. It is stored so that it outlives the screen and the process. */
+export const bulbTimerSetting = defineSetting(
+  'bulbTimer',
+  z.object({ startMs: z.number(), endMs: z.number() }).nullable(),
+  null,
+);
 
 const locationSelectionSchema = z.discriminatedUnion('kind', [
   geoLocationSchema.extend({ kind: z.literal('device') }),
@@ -54,6 +104,22 @@ export const lastLocationSetting = defineSetting(
   locationSelectionSchema.nullable(),
   null,
 );
+
+/** The offset that the user measured by aiming at the sun or the moon at `timeMs`. */
+export const compassCalibrationSetting = defineSetting(
+  'compassCalibration',
+  z.object({ azimuthDeg: z.number(), altitudeDeg: z.number(), timeMs: z.number() }).nullable(),
+  null,
+);
+
+/** The interval in which no forecast is requested, because the server was busy. */
+export const forecastBackoffSetting = defineSetting(
+  'forecastBackoff',
+  z.object({ startMs: z.number(), endMs: z.number() }).nullable(),
+  null,
+);
+export const installIdSetting = defineSetting('installId', z.string().nullable(), null);
+export const treatmentsSetting = defineSetting('treatments', treatmentsSchema, DEFAULT_TREATMENTS);
 
 export const schemaVersionSetting = defineSetting('schemaVersion', z.int(), SCHEMA_VERSION);
 export const unitsSetting = defineSetting('units', z.enum(['metric', 'imperial']), 'metric');

@@ -19,6 +19,8 @@ export type Table<Row> = {
   getSnapshot: (store: Store) => TableContent<Row>;
   /** Throws when `row` fails validation, so that an unreadable row is never written. */
   setRow: (store: Store, row: Row) => void;
+  /** Does the validation of `setRow` now, and returns the write for a later, short transaction. */
+  prepareRow: (row: Row) => (store: Store) => void;
   deleteRow: (store: Store, rowId: string) => void;
 };
 
@@ -54,6 +56,15 @@ export function defineTable<Row extends { id: string }>(
     return { rows, invalidRowCount: rowIds.length - rows.length };
   }
 
+  function prepareRow(uncheckedRow: Row): (store: Store) => void {
+    const row = schema.parse(uncheckedRow);
+    const json = JSON.stringify(row);
+    return (store) => {
+      if (parsedRows.get(row.id)?.json !== json) parsedRows.set(row.id, { json, row });
+      store.setCell(tableId, row.id, JSON_CELL_ID, json);
+    };
+  }
+
   return {
     id: tableId,
     getRow,
@@ -67,12 +78,8 @@ export function defineTable<Row extends { id: string }>(
       snapshots.set(store, snapshot);
       return snapshot;
     },
-    setRow(store, uncheckedRow) {
-      const row = schema.parse(uncheckedRow);
-      const json = JSON.stringify(row);
-      if (parsedRows.get(row.id)?.json !== json) parsedRows.set(row.id, { json, row });
-      store.setCell(tableId, row.id, JSON_CELL_ID, json);
-    },
+    setRow: (store, row) => prepareRow(row)(store),
+    prepareRow,
     deleteRow(store, rowId) {
       parsedRows.delete(rowId);
       store.delRow(tableId, rowId);

@@ -19,6 +19,7 @@ export type Colors = Record<TextColorName, string> & {
   sun: string;
   sunset: string;
   moon: string;
+  moonDisc: { lit: string; unlit: string };
   phases: Record<LightPhase, string>;
   heroes: Record<HeroTone, { gradient: [string, string, ...string[]]; text: string }>;
 };
@@ -40,6 +41,7 @@ const dark: Colors = {
   sun: '#F5A83C',
   sunset: '#F0704A',
   moon: '#A9B1CC',
+  moonDisc: { lit: '#F1ECDD', unlit: '#2A3150' },
   phases: {
     day: '#8FC1E8',
     golden: '#F5A83C',
@@ -91,6 +93,7 @@ const red: Colors = {
   sun: '#FF5242',
   sunset: '#C81E14',
   moon: '#B81A12',
+  moonDisc: { lit: '#C81E14', unlit: '#3A0505' },
   phases: {
     day: '#C81E14',
     golden: '#FF5242',

@@ -4,21 +4,17 @@ import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Row } from './layout';
 import { Screen } from './screen';
-import { Text } from './text';
+import { TitleBar } from './title-bar';
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
 /** A picker or an editor over the current screen. It is open while it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const header = (
-    <Row isSpread>
-      <Text role="heading" variant="title">
-        {title}
-      </Text>
+    <TitleBar title={title}>
       <IconButton label="Close" glyph={X} onPress={onClose} />
-    </Row>
+    </TitleBar>
   );
   // A modal is a separate native window, with its own insets and its own gesture root.
   return (

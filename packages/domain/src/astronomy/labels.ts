@@ -2,6 +2,9 @@ import { formatTime, type TimeFormat } from '../time';
 import type { CorrectedRiseSetEvent } from './corrected-rise-set';
 import type { LightPhase } from './light-phases';
 import type { LightWindow } from './light-windows';
+import type { CelestialBody } from './sky-objects';
+
+export const BODY_NAMES: Record<CelestialBody, string> = { sun: 'Sun', moon: 'Moon' };
 
 export const LIGHT_PHASE_NAMES: Record<LightPhase, string> = {
   day: 'Daylight',

@@ -19,3 +19,12 @@ export function getApparentAltitudeDeg(geometricAltitudeDeg: number): number {
   const fadeFraction = (geometricAltitudeDeg - FADE_END_DEG) / (FADE_START_DEG - FADE_END_DEG);
   return geometricAltitudeDeg + fadeFraction * computeRefractionDeg(FADE_START_DEG);
 }
+
+/** Inverts `getApparentAltitudeDeg`. Each iteration divides the error by at least four. */
+export function getGeometricAltitudeDeg(apparentAltitudeDeg: number): number {
+  let geometricAltitudeDeg = apparentAltitudeDeg;
+  for (let iteration = 0; iteration < 5; iteration += 1) {
+    geometricAltitudeDeg += apparentAltitudeDeg - getApparentAltitudeDeg(geometricAltitudeDeg);
+  }
+  return geometricAltitudeDeg;
+}

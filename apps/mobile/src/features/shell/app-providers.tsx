@@ -2,7 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { RevalidationProvider } from '../../hooks/revalidation-provider';
 import { DateSelectionProvider } from '../../hooks/use-selected-date';
+import { useServerSync } from '../../hooks/use-server-sync';
 import { ServicesContext, type Services } from '../../services/services';
 import { AppThemeProvider } from './app-theme-provider';
 import { SaveFailureBanner } from './save-failure-banner';
@@ -12,6 +14,7 @@ import { usePositionRefresh } from './use-position-refresh';
 /** Work that continues on every screen. */
 function AppEffects(): null {
   usePositionRefresh();
+  useServerSync();
   return null;
 }
 
@@ -26,9 +29,11 @@ export function AppProviders({
           <KeyboardProvider>
             <StoreGate>
               <AppThemeProvider>
-                <DateSelectionProvider>{children}</DateSelectionProvider>
-                <SaveFailureBanner />
-                <AppEffects />
+                <RevalidationProvider>
+                  <DateSelectionProvider>{children}</DateSelectionProvider>
+                  <SaveFailureBanner />
+                  <AppEffects />
+                </RevalidationProvider>
               </AppThemeProvider>
             </StoreGate>
           </KeyboardProvider>

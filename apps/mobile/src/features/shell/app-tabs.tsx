@@ -1,18 +1,28 @@
 import { Tabs } from 'expo-router/js-tabs';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotificationRouting } from '../../hooks/use-notification-routing';
 import { Icon } from '../../ui/icon';
 import { useColors } from '../../ui/theme';
 import { fontSize } from '../../ui/tokens';
 
-const TABS = [{ name: 'index', title: 'Today', glyph: Sunrise }];
+const TABS = [
+  { name: 'index', title: 'Today', glyph: Sunrise },
+  { name: 'night', title: 'Night', glyph: Moon },
+  { name: 'spots', title: 'Spots', glyph: MapPin },
+  { name: 'tools', title: 'Tools', glyph: LayoutGrid },
+];
 
 const TAB_BAR_HEIGHT = 56;
 
 export function AppTabs(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useNotificationRouting();
   return (
     <Tabs
       backBehavior="history"

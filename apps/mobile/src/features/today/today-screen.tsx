@@ -2,6 +2,7 @@ import { getLocalTimeMs } from '@golden-hour/domain/time';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { PlanningHeader } from '../../components/planning-header';
+import { PolarNotice } from '../../components/polar-notice';
 import { useNowMs } from '../../hooks/use-clock';
 import { useSelectedDate } from '../../hooks/use-selected-date';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
@@ -10,8 +11,9 @@ import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
 import { DayEventList } from './day-event-list';
 import { LightWindowCard } from './light-window-card';
-import { PolarNotice } from './polar-notice';
+
 import { TimelineCard } from './timeline-card';
+import { ToolShortcuts } from './tool-shortcuts';
 
 export function TodayScreen(): ReactElement {
   const location = useSelectedLocation();
@@ -46,6 +48,7 @@ export function TodayScreen(): ReactElement {
           />
         )}
         <DayEventList location={location} day={day} nowMs={isToday ? nowMs : null} />
+        <ToolShortcuts />
       </ScrollContent>
     </Screen>
   );

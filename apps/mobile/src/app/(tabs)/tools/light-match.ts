@@ -1,0 +1,1 @@
+export { LightMatchScreen as default } from '../../../features/light-match/light-match-screen';

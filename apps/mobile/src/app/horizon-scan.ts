@@ -1,0 +1,1 @@
+export { HorizonScanScreen as default } from '../features/horizon-scan/horizon-scan-screen';

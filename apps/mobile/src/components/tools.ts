@@ -1,0 +1,36 @@
+import type { Href } from 'expo-router';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import Image from 'lucide-react-native/icons/image';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Timer from 'lucide-react-native/icons/timer';
+import type { Glyph } from '../ui/icon';
+
+export type Tool = { title: string; description: string; glyph: Glyph; href: Href };
+
+/** The entries of the Tools tab, which are also the shortcuts at the end of Today. */
+export const TOOLS: Tool[] = [
+  {
+    title: 'Light Match',
+    description: 'When the light of a favourite photo returns',
+    glyph: Image,
+    href: '/tools/light-match',
+  },
+  {
+    title: 'Sun Placement',
+    description: 'When the sun or moon is where you want it',
+    glyph: Crosshair,
+    href: '/tools/placement',
+  },
+  {
+    title: 'Horizon Scan',
+    description: 'Correct the times for ridges and rooftops',
+    glyph: Mountain,
+    href: '/horizon-scan',
+  },
+  {
+    title: 'Filter Bench',
+    description: 'Long exposures with ND filters',
+    glyph: Timer,
+    href: '/nd-calculator',
+  },
+];

@@ -1,0 +1,88 @@
+import { MIN_HORIZON_POINT_COUNT } from '@golden-hour/domain/horizon';
+import Check from 'lucide-react-native/icons/check';
+import Mountain from 'lucide-react-native/icons/mountain';
+import type { ReactElement } from 'react';
+import { PlanningHeader } from '../../components/planning-header';
+import { SaveToSpotButton } from '../../components/save-to-spot-button';
+import { useConfirmedBack } from '../../hooks/use-discard-confirmation';
+import { useSelectedLocation } from '../../hooks/use-selected-location';
+import { useServices } from '../../services/services';
+import { deleteHorizonProfile, saveHorizonProfile } from '../../store/horizon-profiles';
+import { horizonProfilesTable, type HorizonProfile, type Spot } from '../../store/schema';
+import { useRow, useStore } from '../../store/store-hooks';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Notice } from '../../ui/notice';
+import { Screen } from '../../ui/screen';
+import { ScrollContent } from '../../ui/scroll-content';
+import { PointInputs } from './point-inputs';
+import { ProfilePreview } from './profile-preview';
+import { useProfileDraft } from './use-profile-draft';
+
+export function HorizonScanScreen(): ReactElement {
+  const { dialogs } = useServices();
+  const store = useStore();
+  const location = useSelectedLocation();
+  const savedProfile = useRow(horizonProfilesTable, location.spot?.horizonProfileId ?? null);
+  const draft = useProfileDraft(savedProfile?.points ?? []);
+  useConfirmedBack(draft.hasChanges);
+
+  function saveDraft(spot: Spot): void {
+    saveHorizonProfile(store, {
+      spotId: spot.id,
+      source: 'measured',
+      points: draft.points,
+      attribution: null,
+    });
+    draft.clearChanges();
+  }
+
+  async function confirmRemoval(profile: HorizonProfile): Promise<void> {
+    const message = `Times at ${location.name} will no longer use it.`;
+    if (
+      !(await dialogs.requestConfirmation({
+        title: 'Remove this scan?',
+        message,
+        confirmLabel: 'Remove',
+        isDestructive: true,
+      }))
+    )
+      return;
+    deleteHorizonProfile(store, profile);
+    draft.clearChanges();
+  }
+
+  return (
+    <Screen title="Horizon Scan" header={<PlanningHeader />}>
+      <ScrollContent>
+        {savedProfile || draft.hasChanges ? (
+          <ProfilePreview draft={draft} />
+        ) : (
+          <EmptyState
+            glyph={Mountain}
+            title="When does the sun really go?"
+            message="Hills and buildings can end the light an hour early. Mark the skyline at three or more points, and the times for this spot follow it."
+          />
+        )}
+        {draft.hasChanges && (
+          <SaveToSpotButton
+            label="Save horizon"
+            isDisabled={draft.points.length < MIN_HORIZON_POINT_COUNT}
+            onSave={saveDraft}
+          />
+        )}
+        {savedProfile && !draft.hasChanges && (
+          <Notice glyph={Check} message={`Saved. Times at ${location.name} follow this horizon.`} />
+        )}
+        <PointInputs location={location} draft={draft} />
+        {savedProfile && (
+          <Button
+            label="Remove this scan"
+            variant="destructive"
+            onPress={() => confirmRemoval(savedProfile)}
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

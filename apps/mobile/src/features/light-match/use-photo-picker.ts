@@ -1,0 +1,45 @@
+import { estimateWarmthK, readPhotoMetadata, type PhotoMetadata } from '@golden-hour/domain/photo';
+import { useState } from 'react';
+import { MAX_PHOTO_SIZE_MB, type PickedPhoto } from '../../services/photo-library';
+import { useServices } from '../../services/services';
+
+const UNREADABLE_MESSAGE =
+  'That file is damaged, or is not a photo that can be read. Choose a JPEG, HEIC or DNG.';
+const TOO_LARGE_MESSAGE = `That file is larger than the limit of ${MAX_PHOTO_SIZE_MB} MB.`;
+
+export type AnalyzedPhoto = {
+  metadata: PhotoMetadata;
+  warmthK: number | null;
+  thumbnailUri: string | null;
+};
+
+type PhotoPicker = { isBusy: boolean; errorMessage: string | null; pickPhoto: () => Promise<void> };
+
+function analyzePhoto({ bytes, thumbnail }: PickedPhoto): AnalyzedPhoto {
+  const metadata = readPhotoMetadata(bytes);
+  if (thumbnail)
+    return { metadata, warmthK: estimateWarmthK(thumbnail.image), thumbnailUri: thumbnail.uri };
+  if (Object.values(metadata).every((value) => value === null))
+    throw new Error('The photo has neither pixels nor metadata');
+  return { metadata, warmthK: null, thumbnailUri: null };
+}
+
+export function usePhotoPicker(onAnalyzed: (photo: AnalyzedPhoto) => void): PhotoPicker {
+  const { photoLibrary } = useServices();
+  const [isBusy, setIsBusy] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function pickPhoto(): Promise<void> {
+    setIsBusy(true);
+    try {
+      const result = await photoLibrary.pickPhoto();
+      if (result.status === 'picked') onAnalyzed(analyzePhoto(result.photo));
+      setErrorMessage(result.status === 'tooLarge' ? TOO_LARGE_MESSAGE : null);
+    } catch {
+      setErrorMessage(UNREADABLE_MESSAGE);
+    }
+    setIsBusy(false);
+  }
+
+  return { isBusy, errorMessage, pickPhoto };
+}

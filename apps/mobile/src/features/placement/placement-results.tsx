@@ -1,0 +1,123 @@
+import {
+  findAlignments,
+  formatMoonIllumination,
+  formatMoonPhaseName,
+  getMoonIllumination,
+  LIGHT_PHASE_NAMES,
+  type Alignment,
+  type AlignmentQuery,
+  type CelestialBody,
+} from '@golden-hour/domain/astronomy';
+import { formatAltitude, formatBearing } from '@golden-hour/domain/geo';
+import { DAY_MS, formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/time';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import { useMemo, useState, type ReactElement } from 'react';
+import { SaveTargetButton } from '../../components/light-targets/save-target-button';
+import { useTimeFormat } from '../../hooks/use-clock';
+import { useSearchStartMs } from '../../hooks/use-search-start';
+import { useSelectedLocation } from '../../hooks/use-selected-location';
+import { useShowOnToday } from '../../hooks/use-show-on-today';
+import { HeroCard } from '../../ui/hero-card';
+import { ListRow } from '../../ui/list-row';
+import { ListSection, SectionTitle } from '../../ui/list-section';
+import { Notice } from '../../ui/notice';
+import { VirtualList } from '../../ui/virtual-list';
+import { MissSummary } from './miss-summary';
+import { SearchOptionControls } from './search-option-controls';
+import { DEFAULT_SEARCH_OPTIONS, getSkyPhase, passesMoonFilters } from './search-options';
+import type { TargetDirection } from './target-inputs';
+
+/** "Golden hour · 0.2° off", after the moon's phase for a moon query. */
+function formatConditions(
+  { closestAtMs, offsetDeg }: Alignment,
+  { body, location }: AlignmentQuery,
+): string {
+  const skyText = `${LIGHT_PHASE_NAMES[getSkyPhase(location, closestAtMs)]} · ${offsetDeg.toFixed(1)}° off`;
+  if (body === 'sun') return skyText;
+  const illumination = getMoonIllumination(closestAtMs);
+  return `${formatMoonPhaseName(illumination)}, ${formatMoonIllumination(illumination)}\n${skyText}`;
+}
+
+type PlacementResultsProps = {
+  body: CelestialBody;
+  target: TargetDirection;
+  onChangeTarget: () => void;
+};
+
+export function PlacementResults({
+  body,
+  target,
+  onChangeTarget,
+}: PlacementResultsProps): ReactElement {
+  const location = useSelectedLocation();
+  const { timeZone } = location;
+  const timeFormat = useTimeFormat(timeZone);
+  const startMs = useSearchStartMs(timeZone);
+  const showOnToday = useShowOnToday();
+  const [options, setOptions] = useState(DEFAULT_SEARCH_OPTIONS);
+  const { spanDays, toleranceDeg } = options;
+
+  const query = useMemo(() => {
+    const interval = { startMs, endMs: startMs + spanDays * DAY_MS };
+    return {
+      body,
+      location,
+      target,
+      interval,
+      tolerance: { azimuthDeg: toleranceDeg, altitudeDeg: toleranceDeg },
+    };
+  }, [body, location, target, startMs, spanDays, toleranceDeg]);
+  const alignments = useMemo(() => findAlignments(query), [query]);
+  const matches = alignments.filter(
+    ({ closestAtMs }) => body === 'sun' || passesMoonFilters(options, location, closestAtMs),
+  );
+  const [nextMatch] = matches;
+
+  const header = (
+    <>
+      {alignments.length === 0 && <MissSummary query={query} timeFormat={timeFormat} />}
+      {alignments.length > 0 && !nextMatch && (
+        <Notice
+          title="No match with that phase and sky"
+          message="The moon passes that point, but not like this. Loosen the search options, or search further ahead."
+        />
+      )}
+      {nextMatch && (
+        <HeroCard
+          tone={body === 'sun' ? 'golden' : 'night'}
+          overline={`Next on ${formatDate(nextMatch.closestAtMs, timeZone, 'full')}`}
+          headline={formatTime(nextMatch.closestAtMs, timeFormat)}
+          lines={[formatConditions(nextMatch, query)]}
+          onPress={() => showOnToday(nextMatch.closestAtMs)}
+        />
+      )}
+      <ListSection>
+        <ListRow
+          glyph={Crosshair}
+          title="Your point"
+          value={`${formatBearing(target.azimuthDeg)}, ${formatAltitude(target.altitudeDeg)}`}
+          onPress={onChangeTarget}
+        />
+        <SearchOptionControls body={body} options={options} onChange={setOptions} />
+      </ListSection>
+      <SaveTargetButton target={{ ...target, body, warmthK: null, facingOffsetDeg: null }} />
+      {nextMatch && <SectionTitle>{`Matches (${matches.length})`}</SectionTitle>}
+    </>
+  );
+
+  return (
+    <VirtualList
+      header={header}
+      items={matches}
+      getKey={({ closestAtMs }) => String(closestAtMs)}
+      renderRow={(match) => (
+        <ListRow
+          title={formatDate(match.closestAtMs, timeZone, 'full')}
+          value={formatTime(match.closestAtMs, timeFormat)}
+          subtitle={`${formatTimeRange(match, timeFormat)} · ${formatConditions(match, query)}`}
+          onPress={() => showOnToday(match.closestAtMs)}
+        />
+      )}
+    />
+  );
+}

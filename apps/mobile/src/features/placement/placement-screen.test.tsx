@@ -1,0 +1,173 @@
+import {
+  pressButton,
+  renderApp,
+  returnFromBackground,
+  runAction,
+  selectOption,
+  typeText,
+} from '@golden-hour/dev-mobile/testing/render-app';
+import { addSelectedSpot } from '@golden-hour/dev-mobile/testing/spots';
+import { screen } from '@testing-library/react-native';
+import { lightTargetsTable, spotsTable } from '../../store/schema';
+
+const url = '/tools/placement';
+const arrange = ({ store }) => addSelectedSpot(store);
+
+async function typeTarget(azimuthText, altitudeText) {
+  await pressButton(/Type direction and height/);
+  await typeText('Direction (°)', azimuthText);
+  await typeText('Height (°)', altitudeText);
+  await pressButton('Find the dates');
+}
+
+async function openCamera(options) {
+  const app = await renderApp({ url, ...options });
+  await pressButton(/Aim with the camera/);
+  return app;
+}
+
+describe('results', () => {
+  it('opens the minute of a match on Today', async () => {
+    await renderApp({ url, now: '2027-04-09T08:00:00Z' });
+    await typeTarget('268,5°', '14.3');
+
+    await pressButton(/^Fri 9 Apr 2027, 18:51/);
+
+    expect(screen.getByRole('slider', { name: 'Time of day' })).toHaveAccessibilityValue({
+      text: /^18:51/,
+    });
+  });
+
+  it('filters moon matches by phase', async () => {
+    await renderApp({ url });
+    await typeTarget('110', '10');
+    await selectOption('Moon');
+    await pressButton(/Search options/);
+
+    await selectOption('Full');
+    await pressButton('Show matches');
+
+    expect(screen.getAllByText(/ (9\d|100)% lit/)).toHaveLength(
+      screen.getAllByText(/% lit/).length,
+    );
+  });
+
+  it('distinguishes another period from never', async () => {
+    await renderApp({ url, arrange });
+    await selectOption('Moon');
+
+    await typeTarget('180', '67.5');
+
+    expect(screen.getByText('Not in this period')).toBeOnTheScreen();
+  });
+
+  it('rejects a direction out of range at its field', async () => {
+    await renderApp({ url });
+
+    await typeTarget('400', '5');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a number from 0 to 360.');
+  });
+});
+
+describe('saved targets', () => {
+  async function saveTarget() {
+    const app = await renderApp({ url, arrange });
+    await typeTarget('250', '4');
+    await pressButton('Save with this spot');
+    await pressButton(/Your point/);
+    return app;
+  }
+
+  it('reopens a saved target', async () => {
+    await saveTarget();
+
+    await pressButton(/^Sun at 250° W, 4.0° high/);
+
+    expect(screen.getByRole('button', { name: 'Saved with this spot' })).toBeOnTheScreen();
+  });
+
+  it('deletes a saved target', async () => {
+    const { store } = await saveTarget();
+    await pressButton(/^Delete Sun at 250°/);
+
+    await pressButton('Delete');
+
+    expect(lightTargetsTable.getContent(store).rows).toEqual([]);
+  });
+
+  it('saves the current location as the spot of a target', async () => {
+    const { store } = await renderApp({ url });
+    await typeTarget('250', '4');
+    await pressButton('Save with this spot');
+    await typeText('Name', 'Lighthouse');
+
+    await pressButton('Save spot');
+
+    const [{ spotId }] = lightTargetsTable.getContent(store).rows;
+    expect(spotsTable.getRow(store, spotId).name).toBe('Lighthouse');
+  });
+});
+
+describe('camera', () => {
+  it('takes the true direction of the crosshair', async () => {
+    await openCamera({ location: '47.6,-122.3', orientation: '250,4' });
+
+    await pressButton('Find the dates');
+
+    expect(screen.getByRole('button', { name: 'Your point, 250° W, 4.0° high' })).toBeOnTheScreen();
+  });
+
+  it('warns about a poor compass', async () => {
+    await openCamera({ compass: 'low' });
+
+    expect(screen.getByText(/Compass poor/)).toBeOnTheScreen();
+  });
+
+  it('calibrates on the sun', async () => {
+    await openCamera({ orientation: '260,12' });
+    await pressButton('Calibrate');
+
+    await pressButton('It is on the sun');
+
+    expect(screen.getByText('268° W · 14.3° high')).toBeOnTheScreen();
+  });
+
+  it('refuses a calibration far from the sun', async () => {
+    await openCamera({ orientation: '90,12' });
+    await pressButton('Calibrate');
+
+    await pressButton('It is on the sun');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/too far from where the sun is/);
+  });
+
+  it.each([{ denied: 'camera' }, { compass: 'none' }])(
+    'offers manual entry for %j',
+    async (options) => {
+      await openCamera(options);
+
+      expect(screen.getByLabelText('Direction (°)')).toBeOnTheScreen();
+    },
+  );
+
+  it('starts after permission is granted in Settings', async () => {
+    const { services } = await openCamera({ denied: 'camera' });
+    await pressButton('Open Settings');
+
+    await returnFromBackground(services, services.camera.grantPermission);
+
+    expect(screen.getByRole('button', { name: 'Calibrate' })).toBeOnTheScreen();
+  });
+
+  it('stops the sensor in the background', async () => {
+    const { services } = await openCamera();
+    await runAction(() => services.appLifecycle.setIsInForeground(false));
+
+    await runAction(() =>
+      services.orientationSensor.cameraDirection.setValue({ azimuthDeg: 90, altitudeDeg: 0 }),
+    );
+
+    expect(screen.getByText('270° W · 4.0° high')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,3 @@
+export * from './calibration';
+export * from './device-axes';
+export * from './magnetic-declination';

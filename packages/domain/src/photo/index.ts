@@ -1,0 +1,3 @@
+export * from './photo-capture';
+export * from './photo-metadata';
+export * from './warmth';
