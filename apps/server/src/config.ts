@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+/** Rejects "1", which an operator could mean as a number of proxies. */
+const booleanSchema = z.stringbool({ truthy: ['true'], falsy: ['false'] });
+
 const addressListSchema = z
   .string()
   .transform((text) => text.split(',').map((address) => address.trim()))
@@ -18,7 +21,7 @@ export const httpConfigSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   TRUST_PROXY: z
-    .union([z.stringbool(), addressListSchema], 'must be true, false or a list of IP ranges')
+    .union([booleanSchema, addressListSchema], 'must be true, false or a list of IP ranges')
     .default(false),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(300),
 });

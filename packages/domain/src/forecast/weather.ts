@@ -43,6 +43,13 @@ function averageField(weightedHours: WeightedHour[], field: NumericField): numbe
   return totalMs === 0 ? null : weightedSum / totalMs;
 }
 
+function sumPrecipMm(weightedHours: WeightedHour[]): number {
+  return weightedHours.reduce(
+    (sumMm, { hour, overlapMs }) => sumMm + (hour.precipMm * overlapMs) / HOUR_MS,
+    0,
+  );
+}
+
 /** Returns the mean weather of the part of `interval` that `hours` cover, or null if none. */
 export function averageWeather(hours: ForecastHour[], interval: Interval): Weather | null {
   const { startMs, endMs } = interval;
@@ -55,8 +62,6 @@ export function averageWeather(hours: ForecastHour[], interval: Interval): Weath
 
   const getMean = (field: NumericField): number =>
     Math.round(averageField(nearestHours, field) ?? 0);
-  const getPrecipMmPerHour = (precipInterval: Interval): number =>
-    averageField(listWeightedHours(hours, precipInterval), 'precipMm') ?? 0;
   const recentInterval = { startMs: startMs - RECENT_PRECIP_HOURS * HOUR_MS, endMs: startMs };
   return {
     cloudTotal: getMean('cloudTotal'),
@@ -67,8 +72,8 @@ export function averageWeather(hours: ForecastHour[], interval: Interval): Weath
     tempC: getMean('tempC'),
     fog: averageField(nearestHours, 'fog'),
     windSpeedMps: averageField(nearestHours, 'windSpeedMps'),
-    precipMmPerHour: getPrecipMmPerHour(interval),
-    recentPrecipMm: getPrecipMmPerHour(recentInterval) * RECENT_PRECIP_HOURS,
+    precipMmPerHour: averageField(listWeightedHours(hours, interval), 'precipMm') ?? 0,
+    recentPrecipMm: sumPrecipMm(listWeightedHours(hours, recentInterval)),
     isInterpolated: nearestHours.some(({ hour }) => hour.isInterpolated),
   };
 }

@@ -1,0 +1,123 @@
+import {
+  createResponder,
+  FAULTS,
+  setUpMockServer,
+} from '@golden-hour/dev-server/testing/mock-server';
+import { setUpTestApps } from '@golden-hour/dev-server/testing/test-app';
+import { createApiClient } from '@golden-hour/mobile/src/adapters/api-client';
+import { createHttpForecastSource } from '@golden-hour/mobile/src/adapters/http-forecast-source';
+import { createHttpServices } from '@golden-hour/mobile/src/adapters/http-services';
+import { UpstreamError } from '@golden-hour/server/src/upstream/upstream-error';
+
+const GREENWICH = { lat: 51.477_928, lon: 0.000_000_1 };
+
+describe('against the real server', () => {
+  const context = setUpTestApps();
+
+  async function connectToServer(variables) {
+    const instance = await context.createApp(variables);
+    const baseUrl = await instance.app.listen({ host: '127.0.0.1', port: 0 });
+    return { ...instance, ...createHttpServices(baseUrl) };
+  }
+
+  it('fetches a forecast with its expiry', async () => {
+    const { forecastSource } = await connectToServer();
+
+    expect(await forecastSource.fetchForecast(GREENWICH, null)).toMatchObject({
+      status: 'ok',
+      data: { forecast: { attribution: 'Sample weather' }, expiresAtMs: expect.any(Number) },
+    });
+  });
+
+  it('receives no body for an unchanged forecast', async () => {
+    const { forecastSource } = await connectToServer();
+
+    const result = await forecastSource.fetchForecast(GREENWICH, 'Fri, 01 Jan 2100 00:00:00 GMT');
+
+    expect(result).toMatchObject({
+      status: 'ok',
+      data: { forecast: null, lastModified: expect.stringMatching(/GMT$/) },
+    });
+  });
+
+  it('reports a failing provider as busy', async () => {
+    const { forecastSource, fetchForecast } = await connectToServer();
+    fetchForecast.mockRejectedValue(new UpstreamError('Provider failed'));
+
+    expect(await forecastSource.fetchForecast(GREENWICH, null)).toEqual({ status: 'busy' });
+  });
+
+  it('reports the rate limit as busy', async () => {
+    const { forecastSource } = await connectToServer({ RATE_LIMIT_PER_MINUTE: 1 });
+    await forecastSource.fetchForecast(GREENWICH, null);
+
+    expect(await forecastSource.fetchForecast(GREENWICH, null)).toEqual({ status: 'busy' });
+  });
+
+  it('searches for text that needs escaping', async () => {
+    const { geocoder } = await connectToServer();
+
+    const { data } = await geocoder.searchLocations('Tromsø, Troms');
+
+    expect(data.results).toEqual([
+      { name: 'Tromsø', region: 'Troms, Norway', lat: 69.6496, lon: 18.956 },
+    ]);
+  });
+
+  it('fetches treatments', async () => {
+    await context.database
+      .insertInto('treatments')
+      .values({ name: 'short', allocation: 1 })
+      .execute();
+    const { treatmentSource } = await connectToServer();
+
+    expect((await treatmentSource.fetchTreatments('install-1')).data.name).toBe('short');
+  });
+
+  it('sends events', async () => {
+    const { eventSink } = await connectToServer();
+    const events = [
+      { id: 'event-001', name: 'trial_started', occurredAt: '2027-04-09T17:51:00.000Z' },
+    ];
+
+    const result = await eventSink.sendEvents({ installId: 'install-1', events });
+
+    expect(result).toEqual({ status: 'ok', data: { storedCount: 1 } });
+  });
+});
+
+describe('against a faulty server', () => {
+  const mock = setUpMockServer();
+  const fetchForecast = (timeoutMs) =>
+    createHttpForecastSource(createApiClient(`${mock.baseUrl}/`, timeoutMs)).fetchForecast(
+      GREENWICH,
+      null,
+    );
+
+  it('sends only the coordinates, with 4 decimals', async () => {
+    await fetchForecast();
+
+    expect(mock.requests[0].url).toBe('/api/forecast?lat=51.4779&lon=0.0000');
+  });
+
+  it.each([
+    ['status 500', createResponder(500), 'failed'],
+    ["a captive portal's page", createResponder(200, '<html>Sign in</html>'), 'failed'],
+    ['an invalid forecast', createResponder(200, { hours: [{ cloudLow: 140 }] }), 'failed'],
+    ['a truncated body', FAULTS.truncatedBody, 'unreachable'],
+  ])('reports %s', async (_description, handleRequest, status) => {
+    mock.handleRequest = handleRequest;
+
+    expect(await fetchForecast()).toEqual({ status });
+  });
+
+  it.each(['noResponse', 'stalledBody'])('times out on %s', async (faultName) => {
+    mock.handleRequest = FAULTS[faultName];
+
+    expect(await fetchForecast(50)).toEqual({ status: 'unreachable' });
+  });
+});
+
+it.each([undefined, 'api.example.com'])('rejects the base URL %s', (baseUrl) => {
+  expect(() => createHttpServices(baseUrl)).toThrow('EXPO_PUBLIC_API_URL');
+});
