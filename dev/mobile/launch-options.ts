@@ -1,3 +1,4 @@
+import { PAID_PLANS } from '@golden-hour/domain/entitlement';
 import { directionSchema, geoLocationSchema } from '@golden-hour/domain/geo';
 import { isValidTimeZone } from '@golden-hour/domain/time';
 import { z } from 'zod';
@@ -29,6 +30,8 @@ export const launchOptionsSchema = z.object({
     .pipe(directionSchema)
     .prefault('270,4'),
   compass: z.enum(['high', 'low', 'none']).default('high'),
+  /** What the fake store account already owns. */
+  plan: z.enum(PAID_PLANS).optional(),
   storage: z.enum(['working', 'unreadable', 'full']).default('working'),
   offline: z.stringbool().default(false),
   /** `fake` needs no dev server, and its sample weather follows `now`. */

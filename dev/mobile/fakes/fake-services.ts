@@ -1,6 +1,7 @@
 import type { Services } from '@golden-hour/mobile/src/services/services';
 import type { LaunchOptions } from '../launch-options';
 import { createFakeAppLifecycle } from './app-lifecycle';
+import { createFakeBilling } from './billing';
 import { createFakeCamera, createFakeCameraView } from './camera';
 import { createFakeClock } from './clock';
 import { createFakeConnectivity } from './connectivity';
@@ -30,6 +31,7 @@ export function createFakeServices(options: LaunchOptions): FakeServices {
   const orientationSensor = createFakeOrientationSensor(options);
   return {
     appLifecycle: createFakeAppLifecycle(),
+    billing: createFakeBilling(options, dialogs, connectivity),
     camera: createFakeCamera(options),
     clock,
     dialogs,
@@ -42,6 +44,7 @@ export function createFakeServices(options: LaunchOptions): FakeServices {
     geocoder: createFakeGeocoder(connectivity),
     geolocation: createFakeGeolocation(options),
     haptics: createFakeHaptics(),
+    legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
     notifications: createFakeNotifications(options, clock),
     orientationSensor,
     photoLibrary: createFakePhotoLibrary(dialogs),

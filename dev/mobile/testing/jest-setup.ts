@@ -9,6 +9,16 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// Loads the library as on a phone. With Node's Buffer in sight, it would take Expo's TextDecoder,
+// which knows only UTF-8, for Node's.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
+
 // A React warning fails the test that caused it.
 const warnings = [];
 console.error = console.warn = (...parts) => warnings.push(format(...parts));

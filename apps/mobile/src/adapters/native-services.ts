@@ -1,6 +1,8 @@
 import * as SplashScreen from 'expo-splash-screen';
 import type { Services } from '../services/services';
 import { nativeAppLifecycle } from './app-lifecycle';
+import { nativeBilling } from './billing/billing';
+import { readBuildConfig } from './build-config';
 import { nativeCamera, NativeCameraView } from './camera';
 import { nativeClock } from './clock';
 import { nativeConnectivity } from './connectivity';
@@ -19,9 +21,11 @@ import { createNativeNotifications } from './notifications';
 import { createSqliteRowStorage } from './sqlite-row-storage';
 
 export function createNativeServices(): Services {
+  const config = readBuildConfig();
   return {
-    ...createHttpServices(process.env.EXPO_PUBLIC_API_URL),
+    ...createHttpServices(config.EXPO_PUBLIC_API_URL),
     appLifecycle: nativeAppLifecycle,
+    billing: nativeBilling,
     camera: nativeCamera,
     clock: nativeClock,
     connectivity: nativeConnectivity,
@@ -31,6 +35,7 @@ export function createNativeServices(): Services {
     files: nativeFiles,
     geolocation: nativeGeolocation,
     haptics: nativeHaptics,
+    legalUrls: { terms: config.EXPO_PUBLIC_TERMS_URL, privacy: config.EXPO_PUBLIC_PRIVACY_URL },
     notifications: createNativeNotifications(),
     orientationSensor: nativeOrientationSensor,
     photoLibrary: nativePhotoLibrary,

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Image from 'lucide-react-native/icons/image';
 import Mountain from 'lucide-react-native/icons/mountain';
+import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import type { Glyph } from '../ui/icon';
 
@@ -32,5 +33,11 @@ export const TOOLS: Tool[] = [
     description: 'Long exposures with ND filters',
     glyph: Timer,
     href: '/nd-calculator',
+  },
+  {
+    title: 'Settings',
+    description: 'Your plan, units, theme and privacy',
+    glyph: Settings,
+    href: '/settings',
   },
 ];

@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType } from 'react';
 import type { AppLifecycle } from './app-lifecycle';
+import type { Billing } from './billing';
 import type { Camera, CameraViewProps } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -23,6 +24,7 @@ import type { TreatmentSource } from './treatment-source';
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
 export type Services = {
   appLifecycle: AppLifecycle;
+  billing: Billing;
   camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
@@ -36,6 +38,7 @@ export type Services = {
   geocoder: Geocoder;
   geolocation: Geolocation;
   haptics: Haptics;
+  legalUrls: { terms: string; privacy: string };
   notifications: Notifications;
   orientationSensor: OrientationSensor;
   photoLibrary: PhotoLibrary;

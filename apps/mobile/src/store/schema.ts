@@ -1,3 +1,4 @@
+import { entitlementSchema } from '@golden-hour/domain/entitlement';
 import { filterStopsSchema } from '@golden-hour/domain/exposure';
 import {
   analyticsEventSchema,
@@ -120,6 +121,14 @@ export const forecastBackoffSetting = defineSetting(
 );
 export const installIdSetting = defineSetting('installId', z.string().nullable(), null);
 export const treatmentsSetting = defineSetting('treatments', treatmentsSchema, DEFAULT_TREATMENTS);
+
+export const entitlementSetting = defineSetting('entitlement', entitlementSchema.nullable(), null);
+/** The purchases for which `purchase_done` has been queued. */
+export const reportedPurchaseIdsSetting = defineSetting(
+  'reportedPurchaseIds',
+  z.array(z.string()),
+  [],
+);
 
 export const schemaVersionSetting = defineSetting('schemaVersion', z.int(), SCHEMA_VERSION);
 export const unitsSetting = defineSetting('units', z.enum(['metric', 'imperial']), 'metric');

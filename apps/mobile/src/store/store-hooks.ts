@@ -7,7 +7,7 @@ import type { Table, TableContent } from './table';
 
 export const StoreContext = createContext<OpenedStore | null>(null);
 
-function useOpenedStore(): OpenedStore {
+export function useOpenedStore(): OpenedStore {
   const openedStore = use(StoreContext);
   if (!openedStore) throw new Error('useOpenedStore requires a StoreContext provider');
   return openedStore;

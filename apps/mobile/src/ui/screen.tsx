@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './layout';
@@ -18,10 +18,12 @@ type ScreenProps = {
 export function Screen({ title, header, children }: ScreenProps): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // A new object would set the options again, which renders the navigator's screen layout again.
+  const options = useMemo(() => ({ title }), [title]);
   const paddingTop = title === undefined ? insets.top : 0;
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingTop }]}>
-      {title !== undefined && <Stack.Screen options={{ title }} />}
+      {title !== undefined && <Stack.Screen options={options} />}
       {header !== undefined && (
         <Column gap="sm" style={styles.header}>
           {header}

@@ -1,7 +1,7 @@
 import { clampValue, RADIANS_PER_DEGREE } from '../geo';
 import { containsTime } from '../time';
 import { measureApproach, type AlignmentQuery, type Approach } from './alignments';
-import { createDiurnalMotion } from './diurnal-motion';
+import { createDiurnalMotion, getSemidiurnalArcTurns } from './diurnal-motion';
 import { BODY_LIMITS, convertToEquatorial } from './equatorial';
 import { createTrack } from './positions';
 import { getGeometricAltitudeDeg } from './refraction';
@@ -41,18 +41,6 @@ export function findMissCause({ body, location, target, tolerance }: AlignmentQu
   return nearestAltitudeDeg === undefined
     ? { kind: 'azimuthNeverReached' }
     : { kind: 'altitudeNotAtAzimuth', nearestAltitudeDeg };
-}
-
-/** Returns half the hour angle that a body spends above `altitudeRad`: 0 when it stays below. */
-function getSemidiurnalArcTurns(
-  latRad: number,
-  declinationRad: number,
-  altitudeRad: number,
-): number {
-  const cosHourAngle =
-    (Math.sin(altitudeRad) - Math.sin(latRad) * Math.sin(declinationRad)) /
-    (Math.cos(latRad) * Math.cos(declinationRad));
-  return Math.acos(clampValue(cosHourAngle, -1, 1)) / (2 * Math.PI);
 }
 
 /**

@@ -111,3 +111,18 @@ export function findHourAngleTimes(
   }
   return timesMs;
 }
+
+/**
+ * Returns half the hour angle that an object spends above `altitudeRad` (Meeus, equation 15.1):
+ * 0 when it stays below, and 0.5 when it stays above.
+ */
+export function getSemidiurnalArcTurns(
+  latRad: number,
+  declinationRad: number,
+  altitudeRad: number,
+): number {
+  const cosHourAngle =
+    (Math.sin(altitudeRad) - Math.sin(latRad) * Math.sin(declinationRad)) /
+    (Math.cos(latRad) * Math.cos(declinationRad));
+  return Math.acos(clampValue(cosHourAngle, -1, 1)) / (2 * Math.PI);
+}

@@ -6,6 +6,8 @@ import type { Interval } from './intervals';
 export type TimeFormat = { timeZone: string; uses24HourClock: boolean };
 
 const DATE_PATTERNS = {
+  /** "Fri" */
+  dayName: 'ccc',
   /** "9 Apr" */
   short: 'd LLL',
   /** "Fri 9 Apr" */

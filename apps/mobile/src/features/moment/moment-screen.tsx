@@ -3,6 +3,7 @@ import { formatDate, formatIntervalDuration, formatTimeRange } from '@golden-hou
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { z } from 'zod';
+import { MomentVerdicts } from '../../components/forecast/moment-verdicts';
 import { TimeZoneLabel } from '../../components/time-zone-label';
 import { useNowMs, useTimeFormat } from '../../hooks/use-clock';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
@@ -45,6 +46,7 @@ export function MomentScreen(): ReactElement {
           timeMs={timeMs}
           onChangeTime={(chosenMs) => router.setParams({ timeMs: chosenMs })}
         />
+        <MomentVerdicts location={location} timeMs={timeMs} />
         <ListSection title="Good for">
           {uses.map(({ subject, tip }) => (
             <ListRow key={subject} title={subject} subtitle={tip} />

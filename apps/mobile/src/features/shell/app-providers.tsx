@@ -9,12 +9,14 @@ import { ServicesContext, type Services } from '../../services/services';
 import { AppThemeProvider } from './app-theme-provider';
 import { SaveFailureBanner } from './save-failure-banner';
 import { StoreGate } from './store-gate';
+import { useEntitlementSync } from './use-entitlement-sync';
 import { usePositionRefresh } from './use-position-refresh';
 
 /** Work that continues on every screen. */
 function AppEffects(): null {
   usePositionRefresh();
   useServerSync();
+  useEntitlementSync();
   return null;
 }
 

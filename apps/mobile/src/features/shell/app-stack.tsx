@@ -1,8 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { AccessGate } from './access-gate';
 
-/** A native stack whose first screen, `anchorName`, draws its own header. */
-export function AppStack({ anchorName }: { anchorName: string }): ReactElement {
+type AppStackProps = {
+  /** The first screen, which draws its own header. */
+  anchorName: string;
+  /** The directory of the layout under `app/`, with a trailing slash. */
+  routePrefix?: string;
+};
+
+export function AppStack({ anchorName, routePrefix = '' }: AppStackProps): ReactElement {
   return (
     <Stack
       screenOptions={{
@@ -10,6 +17,11 @@ export function AppStack({ anchorName }: { anchorName: string }): ReactElement {
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
       }}
+      screenLayout={({ route, children }) => (
+        <AccessGate routePath={routePrefix + route.name} hasNativeHeader>
+          {children}
+        </AccessGate>
+      )}
     >
       <Stack.Screen name={anchorName} options={{ headerShown: false }} />
     </Stack>

@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import Cloud from 'lucide-react-native/icons/cloud';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
@@ -9,9 +10,11 @@ import { useNotificationRouting } from '../../hooks/use-notification-routing';
 import { Icon } from '../../ui/icon';
 import { useColors } from '../../ui/theme';
 import { fontSize } from '../../ui/tokens';
+import { AccessGate } from './access-gate';
 
 const TABS = [
   { name: 'index', title: 'Today', glyph: Sunrise },
+  { name: 'forecast', title: 'Forecast', glyph: Cloud },
   { name: 'night', title: 'Night', glyph: Moon },
   { name: 'spots', title: 'Spots', glyph: MapPin },
   { name: 'tools', title: 'Tools', glyph: LayoutGrid },
@@ -26,6 +29,11 @@ export function AppTabs(): ReactElement {
   return (
     <Tabs
       backBehavior="history"
+      screenLayout={({ route, children }) => (
+        <AccessGate routePath={`(tabs)/${route.name}`} hasNativeHeader={false}>
+          {children}
+        </AccessGate>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accentText,

@@ -1,6 +1,7 @@
 import { findDirectSunLimit, findNextLightWindow } from '@golden-hour/domain/astronomy';
 import { getMidpointMs, MINUTE_MS } from '@golden-hour/domain/time';
 import { useMemo, type ReactElement } from 'react';
+import { VerdictChips } from '../../components/forecast/verdict-chips';
 import { useTimeFormat } from '../../hooks/use-clock';
 import type { PlanningLocation } from '../../store/planning-location';
 import { HeroCard } from '../../ui/hero-card';
@@ -34,6 +35,8 @@ export function LightWindowCard({ location, focusMs, isLive }: LightWindowCardPr
       tone={lightWindow.phase}
       {...summary}
       onPress={() => openMoment(getMidpointMs(lightWindow))}
-    />
+    >
+      <VerdictChips location={location} lightWindow={lightWindow} />
+    </HeroCard>
   );
 }

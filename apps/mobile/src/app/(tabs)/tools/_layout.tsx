@@ -5,5 +5,5 @@ export const unstable_settings = { anchor: 'index' };
 
 /** The searches stack inside their tab, so that their results remain while Today shows one. */
 export default function ToolsLayout(): ReactElement {
-  return <AppStack anchorName={unstable_settings.anchor} />;
+  return <AppStack anchorName={unstable_settings.anchor} routePrefix="(tabs)/tools/" />;
 }

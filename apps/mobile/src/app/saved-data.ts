@@ -1,0 +1,1 @@
+export { SavedDataScreen as default } from '../features/settings/saved-data-screen';
