@@ -1,0 +1,1 @@
+export { NdCalculatorScreen as default } from '../features/nd-calculator/nd-calculator-screen';
