@@ -6,6 +6,9 @@ import { UpstreamError } from './upstream/upstream-error';
 const context = setUpTestApps();
 const FORECAST_URL = '/api/forecast?lat=51.5074&lon=-0.1278';
 
+/** Below the keep-alive timeout of 72 s, so that a connection left open fails the test. */
+const SHUTDOWN_TEST_TIMEOUT_MS = 30_000;
+
 describe('limits', () => {
   it('answers 429 with the cause above the rate limit', async () => {
     const { app } = await context.createApp({ RATE_LIMIT_PER_MINUTE: 1 });
@@ -107,6 +110,27 @@ describe('the log', () => {
     expect(getLog()).toContain('"route":"/api/forecast"');
   });
 });
+
+it(
+  'finishes an open request before it closes',
+  async () => {
+    const { app, searchLocations } = await context.createApp();
+    const closeStarted = new Promise((resolve) => app.addHook('preClose', async () => resolve()));
+    const baseUrl = await app.listen({ host: '127.0.0.1', port: 0 });
+    let closeFinished;
+    searchLocations.mockImplementation(async () => {
+      closeFinished = app.close();
+      await closeStarted;
+      return { results: [], attribution: '' };
+    });
+
+    const response = await fetch(`${baseUrl}/api/geocode?q=Oslo`);
+    await closeFinished;
+
+    expect(response.status).toBe(200);
+  },
+  SHUTDOWN_TEST_TIMEOUT_MS,
+);
 
 it('hides the message of an unexpected error', async () => {
   const { app } = await context.createApp({ database: context.createFailingDatabase() });

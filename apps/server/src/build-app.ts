@@ -43,6 +43,8 @@ export async function buildApp({
   const app = Fastify({
     logger: createLoggerOptions(config.LOG_LEVEL, logStream),
     logController: new LogController({ disableRequestLogging: true }),
+    // Without request logging, a logger per request is only a cost.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.TRUST_PROXY,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -51,7 +53,16 @@ export async function buildApp({
   app.setSerializerCompiler(serializerCompiler);
   registerErrorHandlers(app);
 
-  await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: MINUTE_MS });
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    // Despite its name, this option is for responses within the limit. The app reads none of these.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
   await app.register(swagger, {
     openapi: { openapi: '3.1.0', info: { title: 'Golden Hour Planner', version: '1.0.0' } },
     transform: jsonSchemaTransform,
@@ -65,5 +76,9 @@ export async function buildApp({
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 
   scheduleCacheCleanup(app, database);
+  // Closing ends only idle connections. A busy one would stay open for 72 s after its response.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   return app;
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 
 /** Returns a handler that answers with `body`, as JSON unless it is a string. */
 export function createResponder(statusCode, body = '', headers = {}) {
@@ -23,8 +24,12 @@ export function setUpMockServer() {
   let server;
 
   beforeEach(async () => {
-    server = createServer(({ url, headers }, response) => {
-      mock.requests.push({ url, headers });
+    server = createServer(async (request, response) => {
+      mock.requests.push({
+        url: request.url,
+        headers: request.headers,
+        body: await readText(request),
+      });
       mock.handleRequest(response);
     }).listen(0, '127.0.0.1');
     await once(server, 'listening');

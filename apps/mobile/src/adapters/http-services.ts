@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Services } from '../services/services';
 import { createApiClient } from './api-client';
 import { createHttpEventSink } from './http-event-sink';
@@ -8,14 +7,9 @@ import { createHttpTreatmentSource } from './http-treatment-source';
 
 type HttpServices = Pick<Services, 'eventSink' | 'forecastSource' | 'geocoder' | 'treatmentSource'>;
 
-const baseUrlSchema = z.url({
-  protocol: /^https?$/,
-  error: ({ input }) => `EXPO_PUBLIC_API_URL must be an HTTP(S) URL, received ${String(input)}`,
-});
-
 /** Returns the services that the server at `baseUrl` provides. */
-export function createHttpServices(baseUrl: string | undefined): HttpServices {
-  const apiClient = createApiClient(baseUrlSchema.parse(baseUrl));
+export function createHttpServices(baseUrl: string): HttpServices {
+  const apiClient = createApiClient(baseUrl);
   return {
     eventSink: createHttpEventSink(apiClient),
     forecastSource: createHttpForecastSource(apiClient),

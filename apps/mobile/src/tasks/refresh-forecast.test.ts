@@ -14,7 +14,7 @@ beforeEach(async () => {
   fetchForecast = jest.spyOn(services.forecastSource, 'fetchForecast');
 });
 
-function refreshAt(clockTime, location = LOCATION) {
+function refreshForecastAt(clockTime, location = LOCATION) {
   services.clock.setTime(`2027-04-09T${clockTime}:00Z`);
   return refreshForecast(store, services, location);
 }
@@ -26,7 +26,7 @@ const createNotModifiedResult = (expiresAt) => ({
 
 describe('with a forecast from 10:00', () => {
   beforeEach(async () => {
-    await refreshAt('10:00');
+    await refreshForecastAt('10:00');
     fetchForecast.mockClear();
   });
 
@@ -35,7 +35,7 @@ describe('with a forecast from 10:00', () => {
     ['11:01', 1],
     ['09:00', 1],
   ])('at %s, sends %d requests', async (clockTime, expectedCount) => {
-    await refreshAt(clockTime);
+    await refreshForecastAt(clockTime);
 
     expect(fetchForecast).toHaveBeenCalledTimes(expectedCount);
   });
@@ -44,7 +44,7 @@ describe('with a forecast from 10:00', () => {
     ['GPS jitter', { lat: 51.5046, lon: -0.1254 }, 0],
     ['a move of 2 km', { lat: 51.523, lon: -0.125 }, 1],
   ])('after %s to %j, sends %d requests', async (_description, location, expectedCount) => {
-    await refreshAt('10:05', location);
+    await refreshForecastAt('10:05', location);
 
     expect(fetchForecast).toHaveBeenCalledTimes(expectedCount);
   });
@@ -52,13 +52,13 @@ describe('with a forecast from 10:00', () => {
   it('uses it after a restart', async () => {
     store = await reopenStore();
 
-    await refreshAt('10:30');
+    await refreshForecastAt('10:30');
 
     expect(fetchForecast).not.toHaveBeenCalled();
   });
 
   it('revalidates with its Last-Modified', async () => {
-    await refreshAt('11:01');
+    await refreshForecastAt('11:01');
 
     expect(fetchForecast).toHaveBeenCalledWith(LOCATION, 'Fri, 09 Apr 2027 10:00:00 GMT');
   });
@@ -69,7 +69,7 @@ describe('with a forecast from 10:00', () => {
   ])('keeps it after %s', async (_description, result) => {
     fetchForecast.mockResolvedValue(result);
 
-    await refreshAt('11:01');
+    await refreshForecastAt('11:01');
 
     expect(readCachedForecast(store, LOCATION).forecast.updatedAt).toBe('2027-04-09T10:00:00.000Z');
   });
@@ -80,22 +80,26 @@ describe('with a forecast from 10:00', () => {
     ['limits a distant Expires to 6 hours', '2028-01-01T00:00:00Z', '17:02', 2],
   ])('%s', async (_title, expiresAt, clockTime, expectedCount) => {
     fetchForecast.mockResolvedValue(createNotModifiedResult(expiresAt));
-    await refreshAt('11:01');
+    await refreshForecastAt('11:01');
 
-    await refreshAt(clockTime);
+    await refreshForecastAt(clockTime);
 
     expect(fetchForecast).toHaveBeenCalledTimes(expectedCount);
   });
 
   it('evicts it for 16 newer forecasts', async () => {
-    await Promise.all(Array.from({ length: 16 }, (_, lat) => refreshAt('10:30', { lat, lon: 0 })));
+    await Promise.all(
+      Array.from({ length: 16 }, (_, lat) => refreshForecastAt('10:30', { lat, lon: 0 })),
+    );
 
     expect(readCachedForecast(store, LOCATION)).toBeNull();
   });
 });
 
 it('keeps at most 16 forecasts', async () => {
-  await Promise.all(Array.from({ length: 20 }, (_, lat) => refreshAt('10:00', { lat, lon: 0 })));
+  await Promise.all(
+    Array.from({ length: 20 }, (_, lat) => refreshForecastAt('10:00', { lat, lon: 0 })),
+  );
 
   expect(forecastsTable.getContent(store).rows).toHaveLength(16);
 });
@@ -108,31 +112,31 @@ describe('backoff', () => {
     ['failed', '10:01', 'fresh'],
   ])('after "%s" at 10:00, a refresh at %s is "%s"', async (status, clockTime, expected) => {
     fetchForecast.mockResolvedValueOnce({ status });
-    await refreshAt('10:00');
+    await refreshForecastAt('10:00');
 
-    expect(await refreshAt(clockTime)).toBe(expected);
+    expect(await refreshForecastAt(clockTime)).toBe(expected);
   });
 
   it('survives a restart', async () => {
     fetchForecast.mockResolvedValueOnce({ status: 'busy' });
-    await refreshAt('10:00');
+    await refreshForecastAt('10:00');
 
     store = await reopenStore();
 
-    expect(await refreshAt('10:30')).toBe('busy');
+    expect(await refreshForecastAt('10:30')).toBe('busy');
   });
 });
 
 describe('for a spot', () => {
   it('passes only the coordinates to the source', async () => {
-    await refreshAt('10:00', { ...LOCATION, name: 'Home', spot: addSpot(store) });
+    await refreshForecastAt('10:00', { ...LOCATION, name: 'Home', spot: addSpot(store) });
 
     expect(fetchForecast).toHaveBeenCalledWith(LOCATION, null);
   });
 
   it('deletes the forecast with the spot', async () => {
     const spot = addSpot(store);
-    await refreshAt('10:00', { ...spot, spot });
+    await refreshForecastAt('10:00', { ...spot, spot });
 
     deleteSpot(store, spot);
 
@@ -141,7 +145,7 @@ describe('for a spot', () => {
 
   it('drops a forecast that arrives after the spot was deleted', async () => {
     const spot = addSpot(store);
-    const pendingRefresh = refreshAt('10:00', { ...spot, spot });
+    const pendingRefresh = refreshForecastAt('10:00', { ...spot, spot });
 
     deleteSpot(store, spot);
     await pendingRefresh;

@@ -1,4 +1,4 @@
-import { gzipSync } from 'node:zlib';
+import { constants, gzipSync } from 'node:zlib';
 import type { GeoLocation } from '@golden-hour/domain/geo';
 import { MINUTE_MS } from '@golden-hour/domain/time';
 import type { FastifyBaseLogger } from 'fastify';
@@ -48,7 +48,7 @@ export function createForecastCache(
     if (result.isDeprecated) log.warn('The forecast provider has deprecated this API version');
     return {
       cell_id: id,
-      body_gzip: gzipSync(JSON.stringify(result.forecast)),
+      body_gzip: gzipSync(JSON.stringify(result.forecast), { level: constants.Z_BEST_COMPRESSION }),
       last_modified: result.lastModified,
       expires_at: expiresAt,
     };

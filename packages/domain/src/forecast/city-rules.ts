@@ -1,7 +1,7 @@
 import type { VerdictWeights } from '@golden-hour/api-contract';
 import { getLightPhase, PHASE_MIN_ALTITUDE_DEG } from '../astronomy';
 import { createFogRule, MIN_PRECIP_MM_PER_HOUR, TRIPOD_WIND_RULE } from './common-rules';
-import { formatPrecipAmount, formatPrecipRate, formatSunAltitude } from './format-conditions';
+import { formatPrecipRate, formatSunAltitude } from './format-conditions';
 import { normalizeValue, type Conditions, type PenaltyRule } from './penalty-rule';
 import { RECENT_PRECIP_HOURS } from './weather';
 
@@ -11,10 +11,6 @@ const MAX_DRIZZLE_MM_PER_HOUR = 0.4;
 
 function isRaining({ precipMmPerHour }: Conditions): boolean {
   return precipMmPerHour > MIN_PRECIP_MM_PER_HOUR;
-}
-
-function formatRecentPrecip({ recentPrecipMm, units }: Conditions): string {
-  return `${formatPrecipAmount(recentPrecipMm, units)} of rain in ${RECENT_PRECIP_HOURS} h`;
 }
 
 export const CITY_RULES: Record<keyof VerdictWeights['city'], PenaltyRule> = {
@@ -38,11 +34,8 @@ export const CITY_RULES: Record<keyof VerdictWeights['city'], PenaltyRule> = {
   dryStreets: {
     getSeverity: (conditions) =>
       isRaining(conditions) || conditions.recentPrecipMm >= WET_STREETS_MIN_PRECIP_MM ? 0 : 1,
-    formatPenalty: (conditions) => `Dry streets: ${formatRecentPrecip(conditions)}`,
-    formatBenefit: (conditions) =>
-      isRaining(conditions)
-        ? 'Wet streets reflect the lights'
-        : `Wet streets shine after ${formatRecentPrecip(conditions)}`,
+    formatPenalty: () => `Dry for ${RECENT_PRECIP_HOURS} h, so no reflections`,
+    formatBenefit: () => 'Wet streets reflect the lights',
   },
   rain: {
     getSeverity: ({ precipMmPerHour }) =>

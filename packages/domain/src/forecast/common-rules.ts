@@ -1,6 +1,8 @@
 import { formatPrecipRate, formatWind } from './format-conditions';
 import { normalizeValue, type PenaltyRule } from './penalty-rule';
 
+/** From this cover, a low sun is unlikely to shine through. */
+export const BLOCKING_LOW_CLOUD_PERCENT = 70;
 /** A lower rate rounds to 0.0 mm/h. */
 export const MIN_PRECIP_MM_PER_HOUR = 0.05;
 

@@ -6,7 +6,7 @@ const KPH_PER_MPS = 3.6;
 const MPH_PER_MPS = 2.236_94;
 
 /** "0.4 mm" or "0.016 in" */
-export function formatPrecipAmount(precipMm: number, units: Units): string {
+function formatPrecipAmount(precipMm: number, units: Units): string {
   if (units === 'metric') return `${precipMm.toFixed(1)} mm`;
   return `${Number((precipMm / MM_PER_INCH).toFixed(3))} in`;
 }

@@ -1,10 +1,14 @@
 import type { VerdictWeights } from '@golden-hour/api-contract';
 import { PHASE_MIN_ALTITUDE_DEG } from '../astronomy';
-import { createFogRule, createRainRule, TRIPOD_WIND_RULE } from './common-rules';
+import {
+  BLOCKING_LOW_CLOUD_PERCENT,
+  createFogRule,
+  createRainRule,
+  TRIPOD_WIND_RULE,
+} from './common-rules';
 import { formatSunAltitude } from './format-conditions';
 import { normalizeValue, type Conditions, type PenaltyRule } from './penalty-rule';
 
-const BLOCKING_LOW_CLOUD_PERCENT = 70;
 const DISQUALIFYING_LOW_CLOUD_PERCENT = 90;
 
 function getUpperCloudPercent({ cloudMid, cloudHigh }: Conditions): number {

@@ -1,7 +1,7 @@
 import type { VerdictWeights } from '@golden-hour/api-contract';
 import { PHASE_MIN_ALTITUDE_DEG } from '../astronomy';
 import { formatCompassName } from '../geo';
-import { createFogRule, createRainRule } from './common-rules';
+import { BLOCKING_LOW_CLOUD_PERCENT, createFogRule, createRainRule } from './common-rules';
 import { formatSunAltitude, formatWind } from './format-conditions';
 import { normalizeValue, type PenaltyRule } from './penalty-rule';
 import { OVERCAST_MIN_CLOUD_PERCENT } from './sky-types';
@@ -18,11 +18,12 @@ export const PORTRAIT_RULES: Record<keyof VerdictWeights['portrait'], PenaltyRul
       return normalizeValue(sunAltitudeDeg, 12, 40) * directSunFraction;
     },
     formatPenalty: (conditions) => `${formatSunAltitude(conditions)} casts hard shadows`,
-    formatBenefit({ sunAltitudeDeg, sunAzimuthDeg, cloudTotal }) {
+    formatBenefit({ sunAltitudeDeg, sunAzimuthDeg, cloudTotal, cloudLow }) {
       if (sunAltitudeDeg < PHASE_MIN_ALTITUDE_DEG.golden) return null;
-      return cloudTotal >= OVERCAST_MIN_CLOUD_PERCENT
-        ? `Cloud ${cloudTotal}% gives soft, even light`
-        : `Low, warm sun from the ${formatCompassName(sunAzimuthDeg)}`;
+      if (cloudTotal >= OVERCAST_MIN_CLOUD_PERCENT)
+        return `Cloud ${cloudTotal}% gives soft, even light`;
+      if (cloudLow >= BLOCKING_LOW_CLOUD_PERCENT) return `Low cloud ${cloudLow}% softens the light`;
+      return `Low, warm sun from the ${formatCompassName(sunAzimuthDeg)}`;
     },
   },
   changingLight: {

@@ -14,6 +14,8 @@ export type Rating = {
   label: VerdictLabel;
   /** The first is the main reason for `label`. */
   reasons: string[];
+  /** Those of `reasons` that are favourable. The others cost points. */
+  benefits: string[];
 };
 
 export const MAX_SCORE = 100;
@@ -37,13 +39,10 @@ function computePenaltyPoints(rule: PenaltyRule, weight: number, conditions: Con
   return rule.isDisqualifying?.(conditions) ? Math.max(points, DISQUALIFYING_POINTS) : points;
 }
 
-function orderReasons(
-  label: VerdictLabel,
-  penaltyTexts: string[],
-  benefitTexts: string[],
-): string[] {
-  if (label === 'skip') return penaltyTexts;
-  return label === 'go' ? [...benefitTexts, ...penaltyTexts] : [...penaltyTexts, ...benefitTexts];
+function listBenefits(subject: VerdictSubject, conditions: Conditions): string[] {
+  return Object.values(RULES[subject])
+    .filter((rule) => rule.getSeverity(conditions) === 0)
+    .flatMap((rule) => rule.formatBenefit?.(conditions) ?? []);
 }
 
 /** Subtracts the weighted penalties of `subject` from 100. Each penalty yields a reason. */
@@ -65,8 +64,8 @@ export function scoreConditions(
   const label = getVerdictLabel(score);
 
   const penaltyTexts = penalties.map(({ rule }) => rule.formatPenalty(conditions));
-  const benefitTexts = Object.values(RULES[subject])
-    .filter((rule) => rule.getSeverity(conditions) === 0)
-    .flatMap((rule) => rule.formatBenefit?.(conditions) ?? []);
-  return { score, label, reasons: orderReasons(label, penaltyTexts, benefitTexts) };
+  // Beside a reason to skip, a benefit such as "should catch colour" would mislead.
+  const benefits = label === 'skip' ? [] : listBenefits(subject, conditions);
+  const reasons = label === 'go' ? [...benefits, ...penaltyTexts] : [...penaltyTexts, ...benefits];
+  return { score, label, reasons, benefits };
 }

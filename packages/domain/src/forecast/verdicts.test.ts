@@ -48,10 +48,11 @@ describe('computeWindowVerdicts', () => {
     ['landscape', { windSpeedMps: 20 }, 80, 'Wind 72 km/h shakes a tripod'],
     ['portrait', { cloudTotal: 5 }, 100, 'Low, warm sun from the west'],
     ['portrait', { cloudTotal: 95, cloudLow: 95 }, 100, 'Cloud 95% gives soft, even light'],
+    ['portrait', { cloudTotal: 75, cloudLow: 75 }, 90, 'Low cloud 75% softens the light'],
     ['portrait', { cloudTotal: 65 }, 80, 'Cloud 65% makes the light vary'],
     ['portrait', { precipMm: 1 }, 25, 'Rain 1.0 mm/h wets your subject'],
     ['portrait', { windSpeedMps: 15 }, 60, 'Wind 54 km/h blows hair about'],
-    ['city', {}, 90, 'Dry streets: 0.0 mm of rain in 3 h'],
+    ['city', {}, 90, 'Dry for 3 h, so no reflections'],
     ['city', { precipMm: 0.3 }, 100, 'Wet streets reflect the lights'],
     ['city', { precipMm: 3 }, 35, 'Rain 3.0 mm/h spots the lens'],
     ['city', { cloudTotal: 100 }, 55, 'Cloud 100% greys the blue sky'],
@@ -107,6 +108,12 @@ describe('computeWindowVerdicts', () => {
     expect(reasons[0]).toBe('Rain 2.0 mm/h greys out the view');
   });
 
+  it('tells the favourable reasons from the penalties', () => {
+    const { benefits } = getEveningVerdict('portrait', createInput({ cloudTotal: 65 }));
+
+    expect(benefits).toEqual(['Low, warm sun from the west', 'No rain expected']);
+  });
+
   it('charges nothing for unknown values', () => {
     expect(
       getEveningVerdict('landscape', createInput({ fog: null, windSpeedMps: null })).score,
@@ -138,7 +145,7 @@ describe('computeMomentVerdicts', () => {
     ['portrait', { cloudTotal: 0 }, 'maybe', 'Sun 59° high casts hard shadows'],
     ['portrait', { cloudTotal: 90 }, 'go', 'Cloud 90% gives soft, even light'],
     ['landscape', {}, 'maybe', 'Sun 59° high flattens the land'],
-    ['city', {}, 'skip', 'Sun 59° high outshines the city lights'],
+    ['city', {}, 'skip', 'Sun 59° high outshines the lights'],
   ])('judges %s at noon in %j', (subject, fields, expectedLabel, expectedReason) => {
     const { label, reasons } = findVerdict(
       computeMomentVerdicts(createInput(fields), NOON_MS),

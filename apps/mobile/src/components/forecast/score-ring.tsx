@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 
-const SIZE = 54;
+const SIZE = 50;
 const STROKE_WIDTH = 5;
 const CENTER = SIZE / 2;
 const RADIUS = CENTER - STROKE_WIDTH / 2;

@@ -75,7 +75,8 @@ type SkyDayRowProps = {
 };
 
 export function SkyDayRow({ day, width, timeFormat, onPress }: SkyDayRowProps): ReactElement {
-  const color = day.matches.length > 0 ? 'text' : 'secondaryText';
+  const hasMatches = day.matches.length > 0;
+  const color = hasMatches ? 'text' : 'secondaryText';
   const dateText = formatIsoDate(day.isoDate);
   const hoursText = formatMatchingHours(day, timeFormat).join(', ') || 'No match';
   const details = formatLightMatches(day, timeFormat).concat(day.isUncertain ? 'Less certain' : []);
@@ -89,7 +90,7 @@ export function SkyDayRow({ day, width, timeFormat, onPress }: SkyDayRowProps): 
           </Text>
           <Text color={color}>{hoursText}</Text>
         </Row>
-        <DayStrip day={day} width={width} />
+        {hasMatches && <DayStrip day={day} width={width} />}
         {details.length > 0 && (
           <Row gap="none" isWrapping style={styles.details}>
             {details.map((detail) => (
