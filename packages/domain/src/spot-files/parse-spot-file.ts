@@ -3,11 +3,10 @@ import sniffEncoding from 'html-encoding-sniffer';
 import { createDocumentReader, type OtherContent } from './document-reader';
 import { MAX_FILE_BYTE_COUNT, MAX_POINT_COUNT } from './limits';
 import type { RawPoint } from './point-fields';
+import { reportProgress, type ProgressOptions } from './progress';
 import { SpotFileError } from './spot-file-error';
 import { isZipArchive, unzipDocuments } from './unzip-documents';
 import { shortenName, validatePoint, type ImportedSpot, type SkipReason } from './validate-point';
-
-export type { OtherContent };
 
 /** `name` is empty for an unnamed point. */
 export type SkippedPoint = { name: string; reason: SkipReason };
@@ -21,24 +20,8 @@ export type SpotFile = {
   otherContent: Set<OtherContent>;
 };
 
-export type ProgressOptions = {
-  signal?: AbortSignal;
-  /** Receives a fraction in [0, 1]. It is awaited, so it can yield to the user interface. */
-  onProgress?: (fraction: number) => void | Promise<void>;
-};
-
 /** One chunk takes about a frame to parse without a JIT. */
 const CHUNK_BYTE_COUNT = 16_384;
-
-/** Ends one step of a long task. Rejects when `signal` has aborted. */
-export async function reportProgress(
-  fraction: number,
-  { signal, onProgress }: ProgressOptions,
-): Promise<void> {
-  await onProgress?.(fraction);
-  // React Native's AbortSignal has no `throwIfAborted`.
-  if (signal?.aborted) throw new Error('signal was aborted');
-}
 
 function* decodeChunks(bytes: Uint8Array): Generator<{ text: string; byteCount: number }> {
   try {
@@ -53,13 +36,15 @@ function* decodeChunks(bytes: Uint8Array): Generator<{ text: string; byteCount: 
 }
 
 function addPoint(file: SpotFile, point: RawPoint): void {
+  const pointCount = file.spots.length + file.skippedCount;
+  if (pointCount === MAX_POINT_COUNT) throw new SpotFileError('tooManyPoints');
   const result = validatePoint(point);
   if (result.kind === 'skipped') {
     file.skippedPoints.push({ name: shortenName(point.name), reason: result.reason });
     file.skippedCount += 1;
     return;
   }
-  if (file.spots.length === MAX_POINT_COUNT) throw new SpotFileError('tooManyPoints');
+
   file.spots.push(result.spot);
   if (result.isIncomplete) file.incompleteCount += 1;
 }
