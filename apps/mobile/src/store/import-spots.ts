@@ -6,14 +6,14 @@ import {
 } from '@golden-hour/domain/spot-files';
 import { findTimeZone } from '@golden-hour/domain/time';
 import type { Store } from 'tinybase';
-import { spotsTable } from './schema';
+import { spotsTable, type Spot } from './schema';
 import { buildSpot } from './spots';
 
 /** One batch takes about a frame to prepare without a JIT. */
 const BATCH_SIZE = 150;
 
 /**
- * Adds the spots that are not saved yet, and resolves to their count. All are written in one final
+ * Adds the spots that are not saved yet, and resolves to them. All are written in one final
  * transaction, so an aborted import adds nothing.
  */
 export async function importSpots(
@@ -21,18 +21,20 @@ export async function importSpots(
   spots: readonly ImportedSpot[],
   nowMs: number,
   options: ProgressOptions,
-): Promise<number> {
+): Promise<Spot[]> {
   const isNewSpot = createNewSpotFilter(spotsTable.getSnapshot(store).rows);
+  const newSpots: Spot[] = [];
   const writes: ((store: Store) => void)[] = [];
 
   for (let offset = 0; offset < spots.length; offset += BATCH_SIZE) {
     for (const spot of spots.slice(offset, offset + BATCH_SIZE).filter(isNewSpot)) {
-      const timeZone = spot.timeZone ?? findTimeZone(spot);
-      writes.push(spotsTable.prepareRow(buildSpot({ ...spot, timeZone }, nowMs)));
+      const newSpot = buildSpot({ ...spot, timeZone: spot.timeZone ?? findTimeZone(spot) }, nowMs);
+      newSpots.push(newSpot);
+      writes.push(spotsTable.prepareRow(newSpot));
     }
     await reportProgress(offset / spots.length, options);
   }
 
   store.transaction(() => writes.forEach((writeRow) => writeRow(store)));
-  return writes.length;
+  return newSpots;
 }

@@ -38,19 +38,25 @@ export function updateSpot(
   return updatedSpot;
 }
 
-/** Deletes `spot` with every row that it owns. If it is selected, its position stays selected. */
 export function deleteSpot(store: Store, spot: Spot): void {
+  deleteSpots(store, [spot]);
+}
+
+/** Deletes `spots` with every row that they own. If one is selected, its position stays selected. */
+export function deleteSpots(store: Store, spots: readonly Spot[]): void {
+  const spotsById = new Map<string | null, Spot>(spots.map((spot) => [spot.id, spot]));
   store.transaction(() => {
     for (const table of SPOT_OWNED_TABLES) {
       for (const { id, spotId } of table.getContent(store).rows) {
-        if (spotId === spot.id) table.deleteRow(store, id);
+        if (spotsById.has(spotId)) table.deleteRow(store, id);
       }
     }
-    spotsTable.deleteRow(store, spot.id);
+    for (const { id } of spots) spotsTable.deleteRow(store, id);
 
     const selection = lastLocationSetting.getValue(store);
-    if (selection?.kind === 'spot' && selection.spotId === spot.id) {
-      const { lat, lon, name, timeZone } = spot;
+    const selectedSpot = selection?.kind === 'spot' && spotsById.get(selection.spotId);
+    if (selectedSpot) {
+      const { lat, lon, name, timeZone } = selectedSpot;
       lastLocationSetting.setValue(store, { kind: 'manual', lat, lon, name, timeZone });
     }
   });

@@ -44,10 +44,10 @@ export function formatFailure(result: ImportFailure): string {
 }
 
 /** "2 spots added, 1 skipped, 3 already saved" */
-export function formatSummary({ file, addedCount }: ImportSuccess): string {
-  const duplicateCount = file.spots.length - addedCount;
+export function formatSummary({ file, addedSpots }: ImportSuccess): string {
+  const duplicateCount = file.spots.length - addedSpots.length;
   const parts = [
-    `${formatCount(addedCount, 'spot')} added`,
+    `${formatCount(addedSpots.length, 'spot')} added`,
     file.skippedCount > 0 && `${formatInteger(file.skippedCount)} skipped`,
     duplicateCount > 0 && `${formatInteger(duplicateCount)} already saved`,
   ];
@@ -61,9 +61,9 @@ function formatEmptyFileCause({ skippedCount, otherContent }: SpotFile): string 
   return `This file has only ${names.join(' and ')}. Export it again with its waypoints or placemarks.`;
 }
 
-export function formatExplanation({ file, addedCount }: ImportSuccess): string {
+export function formatExplanation({ file, addedSpots }: ImportSuccess): string {
   if (file.spots.length === 0) return formatEmptyFileCause(file);
-  return addedCount === 0
+  return addedSpots.length === 0
     ? 'You have every usable point of this file already.'
     : 'Saved spots and their light times work offline.';
 }

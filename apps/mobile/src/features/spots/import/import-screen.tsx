@@ -30,7 +30,7 @@ function FileImport({ uri, onCancel, onChooseFile }: FileImportProps): ReactElem
   return (
     <>
       {state.status === 'imported' ? (
-        <ImportSummary result={state} />
+        <ImportSummary result={state} onUndone={onCancel} />
       ) : (
         <EmptyState glyph={FileX} title="Nothing was added" message={formatFailure(state)} />
       )}

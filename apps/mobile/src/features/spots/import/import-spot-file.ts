@@ -8,8 +8,9 @@ import {
 import type { Store } from 'tinybase';
 import type { Services } from '../../../services/services';
 import { importSpots } from '../../../store/import-spots';
+import type { Spot } from '../../../store/schema';
 
-export type ImportSuccess = { status: 'imported'; file: SpotFile; addedCount: number };
+export type ImportSuccess = { status: 'imported'; file: SpotFile; addedSpots: Spot[] };
 export type ImportFailure =
   { status: 'rejected'; failure: SpotFileFailure } | { status: 'unreadable'; cause: string };
 
@@ -33,11 +34,11 @@ export async function importSpotFile(
       signal,
       onProgress: (fraction) => onProgress(fraction * PARSE_SHARE),
     });
-    const addedCount = await importSpots(store, file.spots, clock.getNowMs(), {
+    const addedSpots = await importSpots(store, file.spots, clock.getNowMs(), {
       signal,
       onProgress: (fraction) => onProgress(PARSE_SHARE + fraction * (1 - PARSE_SHARE)),
     });
-    return { status: 'imported', file, addedCount };
+    return { status: 'imported', file, addedSpots };
   } catch (error) {
     return error instanceof SpotFileError
       ? { status: 'rejected', failure: error.failure }

@@ -3,6 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTabNavigation } from '../../../hooks/use-tab-navigation';
+import { useServices } from '../../../services/services';
+import { deleteSpots } from '../../../store/spots';
+import { useStore } from '../../../store/store-hooks';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
 import { ListRow } from '../../../ui/list-row';
@@ -11,17 +14,40 @@ import { Notice } from '../../../ui/notice';
 import { formatExplanation, formatSummary, groupSkippedPoints } from './import-messages';
 import type { ImportSuccess } from './import-spot-file';
 
-export function ImportSummary({ result }: { result: ImportSuccess }): ReactElement {
+type ImportSummaryProps = { result: ImportSuccess; onUndone: () => void };
+
+function UndoButton({ result: { addedSpots }, onUndone }: ImportSummaryProps): ReactElement {
+  const { dialogs } = useServices();
+  const store = useStore();
+
+  async function confirmUndo(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: `Remove ${formatCount(addedSpots.length, 'spot')}?`,
+      message: 'The spots that you had before this import stay.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    deleteSpots(store, addedSpots);
+    onUndone();
+  }
+
+  return <Button label="Undo this import" variant="destructive" onPress={confirmUndo} />;
+}
+
+export function ImportSummary({ result, onUndone }: ImportSummaryProps): ReactElement {
   const navigateToTab = useTabNavigation();
   const { skippedPoints, incompleteCount } = result.file;
+  const hasAddedSpots = result.addedSpots.length > 0;
   return (
     <>
       <EmptyState
-        glyph={result.addedCount > 0 ? CircleCheck : Info}
+        glyph={hasAddedSpots ? CircleCheck : Info}
         title={formatSummary(result)}
         message={formatExplanation(result)}
       >
         <Button label="Show my spots" onPress={() => navigateToTab('/spots?view=list')} />
+        {hasAddedSpots && <UndoButton result={result} onUndone={onUndone} />}
       </EmptyState>
       {skippedPoints.length > 0 && (
         <ListSection title="Why points were skipped">
