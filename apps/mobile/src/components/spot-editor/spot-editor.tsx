@@ -1,6 +1,7 @@
 import { getLengthSymbol } from '@golden-hour/domain/units';
 import type { ReactElement } from 'react';
 import { useConfirmedClose } from '../../hooks/use-discard-confirmation';
+import { useHasFeatureAccess } from '../../hooks/use-feature-access';
 import { useServices } from '../../services/services';
 import { hasOwnName, type PlanningLocation } from '../../store/planning-location';
 import { unitsSetting, type Spot } from '../../store/schema';
@@ -12,6 +13,7 @@ import { ScrollContent } from '../../ui/scroll-content';
 import { Sheet } from '../../ui/sheet';
 import { NumberField, TextField } from '../../ui/text-field';
 import { CoordinatesField } from '../coordinates-field';
+import { Paywall, PAYWALL_TITLE } from '../paywall/paywall';
 import { FacingField } from './facing-field';
 import { TimeZoneField } from './time-zone-field';
 import { useSpotForm } from './use-spot-form';
@@ -33,6 +35,7 @@ function createInitialFields(location: PlanningLocation): SpotFields {
 export function SpotEditor({ location, onSaved, onClose }: SpotEditorProps): ReactElement {
   const { clock, haptics } = useServices();
   const store = useStore();
+  const hasAccess = useHasFeatureAccess();
   const [units] = useSetting(unitsSetting);
   const { spot, horizonPoints } = location;
   const form = useSpotForm(spot ?? createInitialFields(location), units);
@@ -49,6 +52,15 @@ export function SpotEditor({ location, onSaved, onClose }: SpotEditorProps): Rea
     onClose();
   }
 
+  // Both branches return a `Sheet`, so React keeps it mounted after a purchase. iOS cannot dismiss
+  // one modal and present another in the same frame.
+  if (!spot && !hasAccess) {
+    return (
+      <Sheet title={PAYWALL_TITLE} onClose={onClose}>
+        <Paywall />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={spot ? 'Edit spot' : 'New spot'} onClose={requestClose}>
       <ScrollContent>
