@@ -11,7 +11,7 @@ import { createProjection, type Projection, type ScreenPoint } from './map-proje
 const MAX_MARKER_COUNT = 200;
 const MAX_LABELLED_MARKER_COUNT = 15;
 /** Labels of neighbouring lines take turns at these distances from the start. */
-const LINE_LABEL_OFFSETS = [135, 135, 70, 70];
+const LINE_LABEL_OFFSETS = [118, 118, 62, 62];
 
 function Label({ x, y, text }: ScreenPoint & { text?: string }): ReactElement {
   const fill = useColors().text;
@@ -20,7 +20,7 @@ function Label({ x, y, text }: ScreenPoint & { text?: string }): ReactElement {
       x={x}
       y={y}
       fill={fill}
-      fontFamily="system-ui"
+      fontFamily="Helvetica"
       fontSize={fontSize.caption}
       textAnchor="middle"
     >
@@ -42,7 +42,7 @@ function Dot({ x, y, radius, color, label }: DotProps): ReactElement {
 
 type LineProps = { line: MapLine; labelOffset?: number; projection: Projection };
 
-function Line({ line, labelOffset = 105, projection }: LineProps): ReactElement | null {
+function Line({ line, labelOffset = 125, projection }: LineProps): ReactElement | null {
   const points = line.points.map(projection.getPoint);
   const [start, next] = points;
   if (!start || !next) return null;

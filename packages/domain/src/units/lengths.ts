@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import { parseDecimal, type ParseResult } from '../input';
 import { formatInteger } from './counts';
 
-export type Units = 'metric' | 'imperial';
+export const unitsSchema = z.enum(['metric', 'imperial']);
+export type Units = z.infer<typeof unitsSchema>;
 
 export type LengthRange = { minM: number; maxM: number };
 

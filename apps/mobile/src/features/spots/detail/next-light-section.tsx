@@ -31,7 +31,9 @@ function LightSideCard({ facingAzimuthDeg, sunAzimuthDeg }: LightSideCardProps):
           <Text variant="overline" color="secondaryText">
             Facing {formatBearing(facingAzimuthDeg)}
           </Text>
-          <Text variant="heading">{title}</Text>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
           <Text color="secondaryText">{effect}</Text>
         </Column>
       </Row>

@@ -11,7 +11,7 @@ import { Column, Row } from '../../../ui/layout';
 
 const SHORTCUTS = [
   { label: 'Plan here', glyph: Sunrise, href: '/' },
-  { label: 'On the map', glyph: MapGlyph, href: '/spots?view=map' },
+  { label: 'Map', glyph: MapGlyph, href: '/spots?view=map' },
 ];
 
 /** Each shortcut makes `spot` the location of every planning screen. */

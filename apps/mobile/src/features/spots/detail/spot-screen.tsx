@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, type ReactElement } from 'react';
+import { SavedTargetList } from '../../../components/light-targets/saved-target-list';
 import { usePlanningLocation } from '../../../hooks/use-selected-location';
 import { useTabNavigation } from '../../../hooks/use-tab-navigation';
 import { createSpotSelection } from '../../../store/planning-location';
@@ -23,6 +24,7 @@ function SpotSections({ spot }: { spot: Spot }): ReactElement {
       <NextLightSection spot={spot} location={location} />
       <ShortcutsSection spot={spot} />
       <TimesSection spot={spot} location={location} />
+      <SavedTargetList spotId={spot.id} />
       <DetailsSection spot={spot} />
       <ActionsSection spot={spot} location={location} />
     </>

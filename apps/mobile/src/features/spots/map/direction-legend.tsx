@@ -18,7 +18,8 @@ export function DirectionLegend({
   directions,
   timeFormat,
   onSelectTime,
-}: DirectionLegendProps): ReactElement {
+}: DirectionLegendProps): ReactElement | null {
+  if (directions.length === 0) return null;
   return (
     <Row isWrapping isTopAligned>
       {directions.map(({ name, color, timeMs, azimuthDeg }) => {
@@ -33,7 +34,7 @@ export function DirectionLegend({
             <Text variant="caption" color="secondaryText">
               {name}
             </Text>
-            <Text variant="label">{timeText}</Text>
+            <Text variant={timeFormat.uses24HourClock ? 'label' : 'caption'}>{timeText}</Text>
           </Touchable>
         );
       })}

@@ -24,5 +24,5 @@ export function createSunLine(origin: GeoLocation, sun: Direction, colors: Color
   const points = listSightLinePoints(origin, sun.azimuthDeg);
   return sun.altitudeDeg >= MIN_VISIBLE_ALTITUDE_DEG
     ? { points, color: colors.sun, width: 5, label: 'Sun' }
-    : { points, color: colors.sun, width: 1, label: 'Sun, below horizon' };
+    : { points, color: colors.sun, width: 1, label: 'Sun (down)' };
 }
