@@ -21,24 +21,31 @@ import { useSpotForm } from './use-spot-form';
 type SpotEditorProps = {
   /** Its `spot` is edited. Without one, a spot is created at this location. */
   location: PlanningLocation;
+  /** Fills in a new spot. A value keeps its full precision unless the user edits its field. */
+  initialFields?: Partial<SpotFields>;
   onSaved?: (spot: Spot) => void;
   /** Also called after `onSaved`. */
   onClose: () => void;
 };
 
-function createInitialFields(location: PlanningLocation): SpotFields {
+function createDefaultFields(location: PlanningLocation): SpotFields {
   const { lat, lon, timeZone } = location;
   const name = hasOwnName(location) ? location.name : '';
   return { name, lat, lon, timeZone, elevationM: null, facingAzimuthDeg: null };
 }
 
-export function SpotEditor({ location, onSaved, onClose }: SpotEditorProps): ReactElement {
+export function SpotEditor({
+  location,
+  initialFields,
+  onSaved,
+  onClose,
+}: SpotEditorProps): ReactElement {
   const { clock, haptics } = useServices();
   const store = useStore();
   const hasAccess = useHasFeatureAccess();
   const [units] = useSetting(unitsSetting);
   const { spot, horizonPoints } = location;
-  const form = useSpotForm(spot ?? createInitialFields(location), units);
+  const form = useSpotForm(spot ?? { ...createDefaultFields(location), ...initialFields }, units);
   const requestClose = useConfirmedClose(form.hasChanges, onClose);
 
   function saveSpot(): void {
