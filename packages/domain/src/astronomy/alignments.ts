@@ -5,7 +5,7 @@ import {
   type Direction,
   type GeoLocation,
 } from '../geo';
-import { MINUTE_MS, roundToMinute, type Interval } from '../time';
+import { containsTime, MINUTE_MS, roundToMinute, type Interval } from '../time';
 import { createDiurnalMotion, MAX_MEAN_ERROR_TURNS } from './diurnal-motion';
 import { BODY_LIMITS, convertToEquatorial, getSeparationDeg } from './equatorial';
 import { createTrack, type BodyPosition, type Track } from './positions';
@@ -119,18 +119,32 @@ export function measureApproach(getPosition: Track, target: Direction, timeMs: n
   return { closestAtMs: position.timeMs, position, offsetDeg: getSeparationDeg(position, target) };
 }
 
+/** Descends from `estimateMs`, which refraction and the moon's own motion can put a minute off. */
+function findClosestMinute(
+  getPosition: Track,
+  target: Direction,
+  interval: Interval,
+  estimateMs: number,
+): Approach {
+  const firstMs = clampValue(estimateMs, interval.startMs, interval.endMs - MINUTE_MS);
+  let closest = measureApproach(getPosition, target, firstMs);
+  for (const stepMs of [-MINUTE_MS, MINUTE_MS]) {
+    while (containsTime(interval, closest.closestAtMs + stepMs)) {
+      const neighbor = measureApproach(getPosition, target, closest.closestAtMs + stepMs);
+      if (neighbor.offsetDeg >= closest.offsetDeg) break;
+      closest = neighbor;
+    }
+  }
+  return closest;
+}
+
 /** Returns, in time order, each time that the centre of the body is within the tolerance. */
 export function findAlignments(query: AlignmentQuery): Alignment[] {
   const getPosition = createTrack(query.body, query.location);
   return listCandidates(query).flatMap((candidate) =>
-    findMatchingIntervals(getPosition, candidate, query).map(({ startMs, endMs }) => {
-      const closestMs = clampValue(candidate.centerMs, startMs, endMs - MINUTE_MS);
-      const { closestAtMs, position, offsetDeg } = measureApproach(
-        getPosition,
-        query.target,
-        closestMs,
-      );
-      return { startMs, endMs, closestAtMs, position, offsetDeg };
-    }),
+    findMatchingIntervals(getPosition, candidate, query).map((interval) => ({
+      ...interval,
+      ...findClosestMinute(getPosition, query.target, interval, candidate.centerMs),
+    })),
   );
 }
