@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 /** The bundle identifier and package name. The owner sets it for store builds. */
 const APP_ID = process.env.APP_ID ?? 'com.example.goldenhour';
 const BACKGROUND_COLOR = '#0B0E1A';
+const CALENDAR_PURPOSE = 'This lets you add a planned shoot to your calendar.';
 const CAMERA_PURPOSE =
   'The camera lets you aim at the skyline and measure the light on a face. Its pictures stay on this phone.';
 const MOTION_PURPOSE = 'The motion sensors tell which way the camera points.';
@@ -18,6 +19,13 @@ const SPOT_FILE_TYPES = [
   { extension: 'kmz', uti: 'com.google.earth.kmz', mimeType: 'application/vnd.google-earth.kmz' },
 ];
 
+/** What the server receives. None of it is linked to an identity. */
+const COLLECTED_DATA = [
+  { type: 'PreciseLocation', purpose: 'AppFunctionality' },
+  { type: 'SearchHistory', purpose: 'AppFunctionality' },
+  { type: 'ProductInteraction', purpose: 'Analytics' },
+];
+
 const config: ExpoConfig = {
   name: 'Golden Hour',
   slug: 'golden-hour-planner',
@@ -31,6 +39,15 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: COLLECTED_DATA.map(({ type, purpose }) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
+        NSPrivacyCollectedDataTypePurposes: [`NSPrivacyCollectedDataTypePurpose${purpose}`],
+        NSPrivacyCollectedDataTypeLinked: false,
+        NSPrivacyCollectedDataTypeTracking: false,
+      })),
+    },
     infoPlist: {
       LSSupportsOpeningDocumentsInPlace: false,
       CFBundleDocumentTypes: [
@@ -71,9 +88,11 @@ const config: ExpoConfig = {
     // Libraries declare these, and the app needs none of them.
     blockedPermissions: [
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.READ_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
@@ -93,6 +112,15 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: MOTION_PURPOSE,
+      },
+    ],
+    [
+      'expo-calendar',
+      {
+        calendarPermission: CALENDAR_PURPOSE,
+        writeOnlyCalendarPermission: CALENDAR_PURPOSE,
+        writeOnlyAccess: true,
+        remindersPermission: false,
       },
     ],
     ['expo-sensors', { motionPermission: MOTION_PURPOSE }],

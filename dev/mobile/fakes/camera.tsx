@@ -1,4 +1,4 @@
-import { clampValue, normalizeAzimuthDeg, RADIANS_PER_DEGREE } from '@golden-hour/domain/geo';
+import { clampValue, normalizeAzimuthDeg } from '@golden-hour/domain/geo';
 import type { Camera, CameraViewProps } from '@golden-hour/mobile/src/services/camera';
 import { useSyncExternalStore, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Defs, LinearGradient, Polygon, Rect, Stop } from 'react-native-svg';
 import type { LaunchOptions } from '../launch-options';
 import type { FakeOrientationSensor } from './orientation-sensor';
+import { getRidgeAltitudeDeg } from './sample-ridge';
 
 const FIELD_OF_VIEW_DEG = 60;
 const DRAG_DEG_PER_POINT = 0.17;
@@ -21,11 +22,6 @@ export function createFakeCamera({ denied }: LaunchOptions): FakeCamera {
       isGranted = true;
     },
   };
-}
-
-function getRidgeAltitudeDeg(azimuthDeg: number): number {
-  const azimuthRad = azimuthDeg * RADIANS_PER_DEGREE;
-  return 7 + 4 * Math.sin(5 * azimuthRad) + 1.5 * Math.sin(17 * azimuthRad);
 }
 
 /** Shows a ridge. Dragging the image turns the fake sensor. */

@@ -20,6 +20,8 @@ import { createFakeOrientationSensor } from './orientation-sensor';
 import { createFakePhotoLibrary } from './photo-library';
 import { createFakeNotifications } from './notifications';
 import { createFakeRowStorage, type FakeRowStorage } from './row-storage';
+import { createFakeSharing } from './sharing';
+import { createFakeTerrainSource } from './terrain-source';
 import { createFakeTreatmentSource } from './treatment-source';
 
 export type FakeServices = Services & { dialogs: FakeDialogs; storage: FakeRowStorage };
@@ -48,8 +50,10 @@ export function createFakeServices(options: LaunchOptions): FakeServices {
     notifications: createFakeNotifications(options, clock),
     orientationSensor,
     photoLibrary: createFakePhotoLibrary(dialogs),
+    sharing: createFakeSharing(dialogs),
     splashScreen: { hide: () => undefined },
     storage: createFakeRowStorage(options.storage),
+    terrainSource: createFakeTerrainSource(connectivity),
     treatmentSource: createFakeTreatmentSource(connectivity),
     CameraView: createFakeCameraView(orientationSensor),
     DateTimePicker: FakeDateTimePicker,

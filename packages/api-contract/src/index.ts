@@ -4,3 +4,4 @@ export * from './forecast';
 export * from './geocode';
 export * from './location-query';
 export * from './treatments';
+export * from './horizon';

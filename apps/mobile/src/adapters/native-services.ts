@@ -18,6 +18,7 @@ import { createHttpServices } from './http-services';
 import { nativeOrientationSensor } from './orientation-sensor';
 import { nativePhotoLibrary } from './photo-library';
 import { createNativeNotifications } from './notifications';
+import { nativeSharing } from './sharing';
 import { createSqliteRowStorage } from './sqlite-row-storage';
 
 export function createNativeServices(): Services {
@@ -39,6 +40,7 @@ export function createNativeServices(): Services {
     notifications: createNativeNotifications(),
     orientationSensor: nativeOrientationSensor,
     photoLibrary: nativePhotoLibrary,
+    sharing: nativeSharing,
     splashScreen: { hide: SplashScreen.hide },
     storage: createSqliteRowStorage(),
     CameraView: NativeCameraView,

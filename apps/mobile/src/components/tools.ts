@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Image from 'lucide-react-native/icons/image';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Settings from 'lucide-react-native/icons/settings';
@@ -21,6 +22,12 @@ export const TOOLS: Tool[] = [
     description: 'When the sun or moon is where you want it',
     glyph: Crosshair,
     href: '/tools/placement',
+  },
+  {
+    title: 'Where to Stand',
+    description: 'Put the moon or sun behind a subject',
+    glyph: Footprints,
+    href: '/tools/viewpoint',
   },
   {
     title: 'Horizon Scan',

@@ -19,6 +19,8 @@ import type { OrientationSensor } from './orientation-sensor';
 import type { PhotoLibrary } from './photo-library';
 import type { Notifications } from './notifications';
 import type { RowStorage } from './row-storage';
+import type { Sharing } from './sharing';
+import type { TerrainSource } from './terrain-source';
 import type { TreatmentSource } from './treatment-source';
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
@@ -42,8 +44,10 @@ export type Services = {
   notifications: Notifications;
   orientationSensor: OrientationSensor;
   photoLibrary: PhotoLibrary;
+  sharing: Sharing;
   splashScreen: { hide: () => void };
   storage: RowStorage;
+  terrainSource: TerrainSource;
   treatmentSource: TreatmentSource;
   CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -34,9 +34,9 @@ const DEVICE_LOCATION_NAME = 'My location';
 const NAME_FRACTION_DIGITS = 2;
 
 /** False when the name is one that the app made up: "My location", or the coordinates. */
-export function hasOwnName(location: PlanningLocation): boolean {
+export function hasOwnName(location: GeoLocation & { name: string | null }): boolean {
   const generatedNames = [DEVICE_LOCATION_NAME, formatCoordinates(location, NAME_FRACTION_DIGITS)];
-  return !generatedNames.includes(location.name);
+  return location.name !== null && !generatedNames.includes(location.name);
 }
 
 export function createManualSelection({ lat, lon }: GeoLocation, name?: string): ManualSelection {

@@ -8,7 +8,10 @@ import {
 } from '@golden-hour/api-contract';
 import { directionSchema, geoLocationSchema } from '@golden-hour/domain/geo';
 import { MIN_HORIZON_POINT_COUNT } from '@golden-hour/domain/horizon';
+import { MAX_SPOT_NAME_LENGTH } from '@golden-hour/domain/spots';
 import { isValidTimeZone } from '@golden-hour/domain/time';
+import { unitsSchema } from '@golden-hour/domain/units';
+import { subjectSchema } from '@golden-hour/domain/viewpoints';
 import { z } from 'zod';
 import { defineSetting } from './setting';
 import { defineTable } from './table';
@@ -20,7 +23,7 @@ const timeZoneSchema = z.string().refine(isValidTimeZone);
 
 const spotSchema = geoLocationSchema.extend({
   id: z.string(),
-  name: z.string().min(1).max(60),
+  name: z.string().min(1).max(MAX_SPOT_NAME_LENGTH),
   elevationM: z.number().nullable(),
   facingAzimuthDeg: directionSchema.shape.azimuthDeg.nullable(),
   timeZone: timeZoneSchema,
@@ -130,8 +133,11 @@ export const reportedPurchaseIdsSetting = defineSetting(
   [],
 );
 
+/** The last subject of Sun Placement or Where to Stand. */
+export const subjectSetting = defineSetting('subject', subjectSchema.nullable(), null);
+
 export const schemaVersionSetting = defineSetting('schemaVersion', z.int(), SCHEMA_VERSION);
-export const unitsSetting = defineSetting('units', z.enum(['metric', 'imperial']), 'metric');
+export const unitsSetting = defineSetting('units', unitsSchema, 'metric');
 export const themeSetting = defineSetting('theme', z.enum(['system', 'light', 'dark']), 'system');
 /** Overrides `themeSetting` with the red theme. */
 export const nightVisionSetting = defineSetting('nightVision', z.boolean(), false);

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, type Direction, type GeoLocation } from '../geo';
+import { getMeridianPosition, RADIANS_PER_DEGREE, type Direction, type GeoLocation } from '../geo';
 import { listSampleTimes, type Interval } from '../time';
 import { getEarthRotationRad } from './earth-rotation';
 import { getEphemeris } from './ephemeris';
@@ -16,10 +16,6 @@ export type BodyPosition = Direction & {
 /** The position of one object from one location, as a function of time. */
 export type Track = (timeMs: number) => BodyPosition;
 
-// WGS 84
-const EQUATORIAL_RADIUS_KM = 6378.137;
-const ECCENTRICITY_SQUARED = 0.00669438;
-
 /** Computes the terms that depend only on `location` once, for searches and charts. */
 export function createTrack(object: SkyObject, { lat, lon }: GeoLocation): Track {
   const getVector = getEphemeris(object);
@@ -27,10 +23,7 @@ export function createTrack(object: SkyObject, { lat, lon }: GeoLocation): Track
   const lonRad = lon * RADIANS_PER_DEGREE;
   const sinLat = Math.sin(lat * RADIANS_PER_DEGREE);
   const cosLat = Math.cos(lat * RADIANS_PER_DEGREE);
-  const normalRadiusKm =
-    EQUATORIAL_RADIUS_KM / Math.sqrt(1 - ECCENTRICITY_SQUARED * sinLat * sinLat);
-  const observerFromAxisKm = normalRadiusKm * cosLat;
-  const observerFromEquatorKm = normalRadiusKm * (1 - ECCENTRICITY_SQUARED) * sinLat;
+  const { fromAxisKm, fromEquatorKm } = getMeridianPosition(lat);
 
   return (timeMs) => {
     const { x, y, z } = getVector(timeMs);
@@ -38,8 +31,8 @@ export function createTrack(object: SkyObject, { lat, lon }: GeoLocation): Track
     const cosMeridian = Math.cos(meridianRad);
     const sinMeridian = Math.sin(meridianRad);
 
-    const outwardKm = x * cosMeridian + y * sinMeridian - observerFromAxisKm;
-    const polewardKm = z - observerFromEquatorKm;
+    const outwardKm = x * cosMeridian + y * sinMeridian - fromAxisKm;
+    const polewardKm = z - fromEquatorKm;
     const eastKm = y * cosMeridian - x * sinMeridian;
     const northKm = polewardKm * cosLat - outwardKm * sinLat;
     const upKm = polewardKm * sinLat + outwardKm * cosLat;

@@ -8,7 +8,8 @@ const ECCENTRICITY_SQUARED = 0.00669438;
 /** Returns where sea level at `lat` lies in the plane of its meridian. */
 export function getMeridianPosition(lat: number): { fromAxisKm: number; fromEquatorKm: number } {
   const sinLat = Math.sin(lat * RADIANS_PER_DEGREE);
-  const normalRadiusKm = EQUATORIAL_RADIUS_KM / Math.sqrt(1 - ECCENTRICITY_SQUARED * sinLat * sinLat);
+  const normalRadiusKm =
+    EQUATORIAL_RADIUS_KM / Math.sqrt(1 - ECCENTRICITY_SQUARED * sinLat * sinLat);
   return {
     fromAxisKm: normalRadiusKm * Math.cos(lat * RADIANS_PER_DEGREE),
     fromEquatorKm: normalRadiusKm * (1 - ECCENTRICITY_SQUARED) * sinLat,
@@ -16,7 +17,10 @@ export function getMeridianPosition(lat: number): { fromAxisKm: number; fromEqua
 }
 
 /** Measures on the ellipsoid. A great-circle bearing can be off by 0.19°, a third of the moon. */
-export function measureSightLine(from: GeoLocation, to: GeoLocation): { azimuthDeg: number; distanceM: number } {
+export function measureSightLine(
+  from: GeoLocation,
+  to: GeoLocation,
+): { azimuthDeg: number; distanceM: number } {
   const start = getMeridianPosition(from.lat);
   const end = getMeridianPosition(to.lat);
   const latRad = from.lat * RADIANS_PER_DEGREE;

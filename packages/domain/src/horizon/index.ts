@@ -1,1 +1,2 @@
 export * from './horizon-profile';
+export * from './sight-line';

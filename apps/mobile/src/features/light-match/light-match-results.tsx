@@ -2,6 +2,7 @@ import { findLightMatches, type Alignment } from '@golden-hour/domain/astronomy'
 import { formatAltitude, formatBearing } from '@golden-hour/domain/geo';
 import { formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/time';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { AlignmentRow } from '../../components/light-targets/alignment-row';
 import { ClosestApproachRow } from '../../components/light-targets/closest-approach-row';
 import {
   SaveTargetButton,
@@ -12,7 +13,6 @@ import { useSearchStartMs } from '../../hooks/use-search-start';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
 import { useShowOnToday } from '../../hooks/use-show-on-today';
 import { HeroCard } from '../../ui/hero-card';
-import { ListRow } from '../../ui/list-row';
 import { SectionTitle } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
 import { ScrollContent } from '../../ui/scroll-content';
@@ -63,8 +63,8 @@ export function LightMatchResults({ target, photoCard }: LightMatchResultsProps)
     );
   }
 
-  const formatDetail = (match: Alignment): string =>
-    `${formatTimeRange(match, timeFormat)} · face ${formatBearing(match.position.azimuthDeg + (facingOffsetDeg ?? 0))}`;
+  const getFacingDeg = ({ position }: Alignment): number =>
+    position.azimuthDeg + (facingOffsetDeg ?? 0);
   const matches = sortAlignments(result.alignments, sortKey);
   const [firstMatch] = matches;
   const header = firstMatch && (
@@ -73,7 +73,9 @@ export function LightMatchResults({ target, photoCard }: LightMatchResultsProps)
         tone="golden"
         overline={`${sortKey === 'offsetDeg' ? 'Best' : 'Next'} on ${formatDate(firstMatch.closestAtMs, timeZone, 'full')}`}
         headline={formatTime(firstMatch.closestAtMs, timeFormat)}
-        lines={[formatDetail(firstMatch)]}
+        lines={[
+          `${formatTimeRange(firstMatch, timeFormat)} · face ${formatBearing(getFacingDeg(firstMatch))}`,
+        ]}
         onPress={() => showOnToday(firstMatch.closestAtMs)}
       />
       {result.kind === 'altitudeOnly' && (
@@ -105,11 +107,12 @@ export function LightMatchResults({ target, photoCard }: LightMatchResultsProps)
       items={matches}
       getKey={({ closestAtMs }) => String(closestAtMs)}
       renderRow={(match) => (
-        <ListRow
-          title={formatDate(match.closestAtMs, timeZone, 'full')}
-          value={formatTime(match.closestAtMs, timeFormat)}
-          subtitle={`${formatDetail(match)} · ${match.offsetDeg.toFixed(1)}° off`}
-          onPress={() => showOnToday(match.closestAtMs)}
+        <AlignmentRow
+          location={location}
+          alignment={match}
+          detailText={`face ${formatBearing(getFacingDeg(match))} · ${match.offsetDeg.toFixed(1)}° off`}
+          planTitle="Matching light"
+          facingAzimuthDeg={getFacingDeg(match)}
         />
       )}
     />

@@ -1,17 +1,9 @@
-import {
-  findAlignments,
-  formatMoonIllumination,
-  formatMoonPhaseName,
-  getMoonIllumination,
-  LIGHT_PHASE_NAMES,
-  type Alignment,
-  type AlignmentQuery,
-  type CelestialBody,
-} from '@golden-hour/domain/astronomy';
+import { BODY_NAMES, findAlignments, type CelestialBody } from '@golden-hour/domain/astronomy';
 import { formatAltitude, formatBearing } from '@golden-hour/domain/geo';
-import { DAY_MS, formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/time';
+import { DAY_MS, formatDate, formatTime } from '@golden-hour/domain/time';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useMemo, useState, type ReactElement } from 'react';
+import { AlignmentRow } from '../../components/light-targets/alignment-row';
 import { SaveTargetButton } from '../../components/light-targets/save-target-button';
 import { useTimeFormat } from '../../hooks/use-clock';
 import { useSearchStartMs } from '../../hooks/use-search-start';
@@ -22,21 +14,11 @@ import { ListRow } from '../../ui/list-row';
 import { ListSection, SectionTitle } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
 import { VirtualList } from '../../ui/virtual-list';
+import { formatSky } from './format-sky';
 import { MissSummary } from './miss-summary';
 import { SearchOptionControls } from './search-option-controls';
 import { DEFAULT_SEARCH_OPTIONS, getSkyPhase, passesMoonFilters } from './search-options';
 import type { TargetDirection } from './target-inputs';
-
-/** "Golden hour · 0.2° off", after the moon's phase for a moon query. */
-function formatConditions(
-  { closestAtMs, offsetDeg }: Alignment,
-  { body, location }: AlignmentQuery,
-): string {
-  const skyText = `${LIGHT_PHASE_NAMES[getSkyPhase(location, closestAtMs)]} · ${offsetDeg.toFixed(1)}° off`;
-  if (body === 'sun') return skyText;
-  const illumination = getMoonIllumination(closestAtMs);
-  return `${formatMoonPhaseName(illumination)}, ${formatMoonIllumination(illumination)}\n${skyText}`;
-}
 
 type PlacementResultsProps = {
   body: CelestialBody;
@@ -87,7 +69,7 @@ export function PlacementResults({
           tone={body === 'sun' ? 'golden' : 'night'}
           overline={`Next on ${formatDate(nextMatch.closestAtMs, timeZone, 'full')}`}
           headline={formatTime(nextMatch.closestAtMs, timeFormat)}
-          lines={[formatConditions(nextMatch, query)]}
+          lines={[formatSky(body, location, nextMatch.closestAtMs)]}
           onPress={() => showOnToday(nextMatch.closestAtMs)}
         />
       )}
@@ -111,11 +93,12 @@ export function PlacementResults({
       items={matches}
       getKey={({ closestAtMs }) => String(closestAtMs)}
       renderRow={(match) => (
-        <ListRow
-          title={formatDate(match.closestAtMs, timeZone, 'full')}
-          value={formatTime(match.closestAtMs, timeFormat)}
-          subtitle={`${formatTimeRange(match, timeFormat)} · ${formatConditions(match, query)}`}
-          onPress={() => showOnToday(match.closestAtMs)}
+        <AlignmentRow
+          location={location}
+          alignment={match}
+          detailText={`${match.offsetDeg.toFixed(1)}° off\n${formatSky(body, location, match.closestAtMs)}`}
+          planTitle={`${BODY_NAMES[body]} alignment`}
+          facingAzimuthDeg={target.azimuthDeg}
         />
       )}
     />

@@ -9,14 +9,9 @@ import { useRow } from '../../store/store-hooks';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
-import { SegmentedControl, type Option } from '../../ui/segmented-control';
+import { BodySelector } from './body-selector';
 import { PlacementResults } from './placement-results';
 import { TargetInputs, type TargetDirection } from './target-inputs';
-
-const BODY_OPTIONS: Option<CelestialBody>[] = [
-  { value: 'sun', label: 'Sun' },
-  { value: 'moon', label: 'Moon' },
-];
 
 type Search = { body: CelestialBody; target?: TargetDirection; isEditing: boolean };
 
@@ -38,12 +33,7 @@ export function PlacementScreen(): ReactElement {
   const header = (
     <>
       <PlanningHeader />
-      <SegmentedControl
-        label="Sun or moon"
-        options={BODY_OPTIONS}
-        value={body}
-        onChange={(chosenBody) => changeSearch({ body: chosenBody })}
-      />
+      <BodySelector value={body} onChange={(chosenBody) => changeSearch({ body: chosenBody })} />
     </>
   );
   return (

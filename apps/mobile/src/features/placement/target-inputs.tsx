@@ -1,6 +1,9 @@
 import type { Direction } from '@golden-hour/domain/geo';
+import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Keyboard from 'lucide-react-native/icons/keyboard';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { CameraDirectionInput } from '../../components/camera/camera-direction-input';
 import { DirectionSheet } from '../../components/direction-sheet';
@@ -10,6 +13,7 @@ import { ListRow } from '../../ui/list-row';
 import { ListSection } from '../../ui/list-section';
 import { ScrollContent } from '../../ui/scroll-content';
 import { Sheet } from '../../ui/sheet';
+import { SubjectTargetSheet } from './subject/subject-target-sheet';
 
 const SUBMIT_LABEL = 'Find the dates';
 
@@ -36,12 +40,33 @@ export function TargetInputs({ previousDirection, onSubmit }: TargetInputsProps)
           onPress={() => setOpenSource('camera')}
         />
         <ListRow
+          glyph={MapPin}
+          title="Pick a subject on the map"
+          subtitle="The most exact, and it works from home"
+          onPress={() => setOpenSource('map')}
+        />
+        <ListRow
           glyph={Keyboard}
           title="Type direction and height"
           subtitle="In degrees"
           onPress={() => setOpenSource('manual')}
         />
       </ListSection>
+      <ListSection>
+        <ListRow
+          glyph={Footprints}
+          title="Free to move?"
+          subtitle="Keep the date, and find where to stand instead"
+          onPress={() => router.push('/tools/viewpoint')}
+        />
+      </ListSection>
+      {openSource === 'map' && (
+        <SubjectTargetSheet
+          submitLabel={SUBMIT_LABEL}
+          onSubmit={(direction) => onSubmit({ ...direction, source: 'map' })}
+          onClose={closeSheet}
+        />
+      )}
       {openSource === 'camera' && (
         <Sheet title="Aim at the point" onClose={closeSheet}>
           <ScrollContent>

@@ -1,8 +1,10 @@
+import { createMomentPlan } from '@golden-hour/domain/shoot-plan';
 import { getLocalTimeMs } from '@golden-hour/domain/time';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { PlanningHeader } from '../../components/planning-header';
 import { PolarNotice } from '../../components/polar-notice';
+import { SharePlanButton } from '../../components/share-plan/share-plan-button';
 import { useNowMs } from '../../hooks/use-clock';
 import { useSelectedDate } from '../../hooks/use-selected-date';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
@@ -39,6 +41,9 @@ export function TodayScreen(): ReactElement {
           focusMs={focusMs}
           isLive={isLive}
         />
+        {selectedTimeMs !== null && (
+          <SharePlanButton createPlan={() => createMomentPlan(location, selectedTimeMs)} />
+        )}
         {!isLive && (
           <Button
             label="Back to now"
