@@ -77,10 +77,18 @@ function createEphemeris(object: SkyObject): Ephemeris {
       Array.from({ length: nodeCount }, (_, offset) => getNode(firstIndex + offset)),
     ),
   );
+  const earlierNodeCount = nodeCount / 2 - 1;
+
+  // Successive calls nearly always fall between the same two nodes.
+  let nodeIndex = Infinity;
+  let coefficients: GeocentricVector[] = [];
   return (timeMs) => {
     const fractionalIndex = timeMs / nodeSpacingMs;
-    const firstIndex = Math.floor(fractionalIndex) - nodeCount / 2 + 1;
-    return evaluatePolynomial(getCoefficients(firstIndex), fractionalIndex - firstIndex);
+    if (fractionalIndex < nodeIndex || fractionalIndex >= nodeIndex + 1) {
+      nodeIndex = Math.floor(fractionalIndex);
+      coefficients = getCoefficients(nodeIndex - earlierNodeCount);
+    }
+    return evaluatePolynomial(coefficients, fractionalIndex - nodeIndex + earlierNodeCount);
   };
 }
 
