@@ -17,9 +17,12 @@ const STALE_RETRY_MS = MINUTE_MS;
 
 type GridCell = GeoLocation & { id: string };
 
+/** The header is formatted once, not on every hit. */
+type CachedForecast = ForecastCacheRow & { expiresHeader: string };
+
 export type ForecastCache = {
   /** Rejects only when the provider fails and no earlier forecast exists. */
-  getForecast: (location: GeoLocation) => Promise<ForecastCacheRow>;
+  getForecast: (location: GeoLocation) => Promise<CachedForecast>;
 };
 
 function getGridCell(location: GeoLocation): GridCell {
@@ -68,22 +71,25 @@ export function createForecastCache(
     }
   }
 
-  const memoryCache = new LRUCache<string, ForecastCacheRow, GridCell>({
+  const memoryCache = new LRUCache<string, CachedForecast, GridCell>({
     max: MAX_MEMORY_ROW_COUNT,
+    // An expired row is the fallback when both the database and the provider fail.
+    noDeleteOnStaleGet: true,
     // A load that is evicted while in progress still answers its requests.
     ignoreFetchAbort: true,
     async fetchMethod(_cellId, memoryRow, { context: cell, options }) {
       const row = await loadRow(cell, memoryRow);
       // A ttl of 0 would never expire.
       options.ttl = Math.max(1, row.expires_at.getTime() - Date.now());
-      return row;
+      return { ...row, expiresHeader: row.expires_at.toUTCString() };
     },
   });
 
   return {
-    getForecast(location) {
+    async getForecast(location) {
       const cell = getGridCell(location);
-      return memoryCache.forceFetch(cell.id, { context: cell });
+      // `get` answers a hit faster than `forceFetch` does.
+      return memoryCache.get(cell.id) ?? memoryCache.forceFetch(cell.id, { context: cell });
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createSampleForecast } from '@golden-hour/dev-server/fakes/sample-weather';
 import { setUpTestApps } from '@golden-hour/dev-server/testing/test-app';
 import { UpstreamError } from '../upstream/upstream-error';
@@ -138,6 +139,20 @@ describe('with a fresh forecast', () => {
 
     expect(response.headers['content-encoding']).toBe(expected);
   });
+});
+
+it('serves an expired forecast from memory when every source fails', async () => {
+  const { app, fetchForecast } = await context.createApp({
+    database: context.createFailingDatabase(),
+  });
+  fetchForecast
+    .mockResolvedValueOnce(createProviderForecast({ expiresAtMs: 0 }))
+    .mockRejectedValue(new UpstreamError('Provider failed'));
+  await app.inject(FORECAST_URL);
+  // Outlasts the minimum lifetime in memory, 1 ms.
+  await sleep(5);
+
+  expect((await app.inject(FORECAST_URL)).statusCode).toBe(200);
 });
 
 describe('with an expired forecast', () => {

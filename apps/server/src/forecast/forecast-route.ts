@@ -34,7 +34,7 @@ export function registerForecastRoute(
     const { 'if-modified-since': ifModifiedSince, 'accept-encoding': acceptEncoding = '' } =
       request.headers;
     reply.headers({
-      expires: row.expires_at.toUTCString(),
+      expires: row.expiresHeader,
       'last-modified': row.last_modified,
       vary: 'accept-encoding',
     });
