@@ -1,0 +1,46 @@
+import fc from 'fast-check';
+import { DAY_MS } from '../time';
+import { suggestReminderEvent } from './event-times';
+import { findNextOccurrences, findOccurrences } from './occurrences';
+import { REMINDER_EVENTS, reminderSchema } from './reminder';
+import { CABO_DA_ROCA, SUNSET_REMINDER } from './testing/samples';
+
+const listFireTimes = (occurrences) => occurrences.map(({ fireAtMs }) => fireAtMs);
+
+it('finds the same occurrences in steps as in one search', () => {
+  const queries = fc.record({
+    event: fc.constantFrom(...REMINDER_EVENTS),
+    offsetMin: fc.integer({ min: -120, max: 60 }),
+    lat: fc.integer({ min: -89, max: 89 }),
+    lon: fc.integer({ min: -180, max: 180 }),
+    nowMs: fc.integer({ min: Date.UTC(2027, 0), max: Date.UTC(2028, 0) }),
+  });
+
+  fc.assert(
+    fc.property(queries, ({ lat, lon, nowMs, ...rule }) => {
+      const location = { ...CABO_DA_ROCA, lat, lon };
+      const year = { startMs: nowMs + 1, endMs: nowMs + 366 * DAY_MS };
+
+      expect(listFireTimes(findNextOccurrences(rule, location, nowMs, 4))).toEqual(
+        listFireTimes(findOccurrences(rule, location, year)).slice(0, 4),
+      );
+    }),
+    { seed: 8, numRuns: 60 },
+  );
+});
+
+it.each([
+  ['2027-04-09T19:09Z', 'sunset'],
+  ['2027-04-09T18:59Z', 'goldenStartPM'],
+  ['2027-04-09T19:30Z', 'blueStartPM'],
+  ['2027-04-10T00:00Z', 'mwStart'],
+  ['2027-04-10T05:47Z', 'blueStartAM'],
+  ['2027-04-10T06:10Z', 'sunrise'],
+  ['2027-04-10T06:20Z', 'goldenStartAM'],
+])('suggests for the moment %s the event %s', (time, expectedEvent) => {
+  expect(suggestReminderEvent(CABO_DA_ROCA, Date.parse(time))).toBe(expectedEvent);
+});
+
+it.each([-121, 61, 0.5])('rejects an offsetMin of %d', (offsetMin) => {
+  expect(reminderSchema.safeParse({ ...SUNSET_REMINDER, offsetMin }).success).toBe(false);
+});
