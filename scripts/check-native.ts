@@ -5,18 +5,44 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
+import { HOME_WIDGET_NAME, LOCK_SCREEN_WIDGET_NAME } from '../apps/mobile/src/widgets/widget-names';
 
 const APP_DIRECTORY = 'apps/mobile';
 const DEV_APP_DIRECTORY = 'dev/mobile';
 
 /** Text that `expo prebuild` must generate, by file. */
 const EXPECTED_NATIVE_CONTENT = {
-  'ios/GoldenHour/Info.plist': ['NSLocationWhenInUseUsageDescription'],
-  'android/app/src/main/AndroidManifest.xml': ['ACCESS_FINE_LOCATION'],
+  'ios/GoldenHour/Info.plist': [
+    'NSLocationWhenInUseUsageDescription',
+    'NSSupportsLiveActivities',
+    'BGTaskSchedulerPermittedIdentifiers',
+  ],
+  'ios/GoldenHour/PrivacyInfo.xcprivacy': ['NSPrivacyCollectedDataTypePreciseLocation'],
+  'ios/GoldenHour.xcodeproj/project.pbxproj': [
+    'ExpoWidgetsTarget.appex in Embed Foundation Extensions',
+    'GoldenHourWatch.app in Embed Watch Content',
+    'GoldenHourComplication.appex in Embed Foundation Extensions',
+  ],
+  'ios/ExpoWidgetsTarget/index.swift': [
+    `${HOME_WIDGET_NAME}()`,
+    `${LOCK_SCREEN_WIDGET_NAME}()`,
+    'WidgetLiveActivity()',
+  ],
+  [`ios/ExpoWidgetsTarget/${HOME_WIDGET_NAME}.swift`]: ['.systemSmall', '.systemMedium'],
+  [`ios/ExpoWidgetsTarget/${LOCK_SCREEN_WIDGET_NAME}.swift`]: [
+    '.accessoryCircular',
+    '.accessoryRectangular',
+    '.accessoryInline',
+  ],
+  'android/app/src/main/AndroidManifest.xml': [
+    'ACCESS_FINE_LOCATION',
+    'SCHEDULE_EXACT_ALARM',
+    `<receiver android:name=".widget.${HOME_WIDGET_NAME}"`,
+  ],
 };
 
 /** Permissions that a config plugin adds unless it is told not to. */
-const FORBIDDEN_IOS_PERMISSIONS = /NSMicrophoneUsage|NSLocationAlways|NSReminders/;
+const FORBIDDEN_IOS_PERMISSIONS = /(NSMicrophoneUsage|NSLocationAlways|NSReminders)\w*/g;
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
@@ -81,6 +107,7 @@ for (const [filePath, expectedTexts] of Object.entries(EXPECTED_NATIVE_CONTENT))
   const missingTexts = expectedTexts.filter((text) => !readNativeFile(filePath).includes(text));
   assert(missingTexts.length === 0, `${filePath} lacks ${missingTexts.join(', ')}`);
 }
-assert.doesNotMatch(readNativeFile('ios/GoldenHour/Info.plist'), FORBIDDEN_IOS_PERMISSIONS);
+const forbiddenKeys = readNativeFile('ios/GoldenHour/Info.plist').match(FORBIDDEN_IOS_PERMISSIONS);
+assert(!forbiddenKeys, `Info.plist contains ${forbiddenKeys?.join(', ')}`);
 
 console.log('The bundles export, and the native projects have the expected content.');
