@@ -1,9 +1,17 @@
 import { findMilkyWayWindows, getIsoMonth } from '@golden-hour/domain/astronomy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import {
+  Fragment,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { DatePickerStepper } from '../../components/date-picker-stepper';
 import { NightVisionSwitch } from '../../components/night-vision-switch';
 import { PlanningHeader } from '../../components/planning-header';
+import { SharePlanButton } from '../../components/share-plan/share-plan-button';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
@@ -14,8 +22,10 @@ import { EclipseList } from './eclipse-list';
 import { formatNightDates } from './format-night';
 import { MilkyWayCard } from './milky-way-card';
 import { MilkyWayOutlook } from './milky-way-outlook';
+import { createMilkyWayPlan } from './milky-way-plan';
 import { MoonCard } from './moon-card';
 import { MoonPhaseList } from './moon-phase-list';
+import { NightReminderButton } from './night-reminder-button';
 import { useSelectedNight } from './use-selected-night';
 
 export function NightScreen(): ReactElement {
@@ -48,12 +58,10 @@ export function NightScreen(): ReactElement {
       <ScrollContent key={openCount}>
         <MoonCard location={location} night={night} />
         {windows.map((window) => (
-          <MilkyWayCard
-            key={window.startMs}
-            location={location}
-            window={window}
-            isTonight={isTonight}
-          />
+          <Fragment key={window.startMs}>
+            <MilkyWayCard location={location} window={window} isTonight={isTonight} />
+            <SharePlanButton createPlan={() => createMilkyWayPlan(location, window)} />
+          </Fragment>
         ))}
         {windows.length === 0 && (
           <MilkyWayOutlook
@@ -64,6 +72,7 @@ export function NightScreen(): ReactElement {
             onOpenNight={openNight}
           />
         )}
+        <NightReminderButton location={location} />
         <DarknessCard location={location} night={night} windows={windows} />
         {!isTonight && (
           <Button
