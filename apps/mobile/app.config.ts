@@ -8,6 +8,8 @@ const CAMERA_PURPOSE =
   'The camera lets you aim at the skyline and measure the light on a face. Its pictures stay on this phone.';
 const MOTION_PURPOSE = 'The motion sensors tell which way the camera points.';
 
+const WIDGET_DESCRIPTION = 'Daylight left, the next sunrise and the next good light.';
+
 /** The files that other apps can open in this one. */
 const SPOT_FILE_TYPES = [
   { extension: 'gpx', uti: 'com.topografix.gpx', mimeType: 'application/gpx+xml' },
@@ -38,6 +40,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    // Signs the widget extension and the watch targets.
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -99,6 +103,51 @@ const config: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     '@maplibre/maplibre-react-native',
+    'expo-background-task',
+    // The watch app and its complication, from targets/.
+    '@bacons/apple-targets',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APP_ID}.widgets`,
+        groupIdentifier: `group.${APP_ID}`,
+        widgets: [
+          {
+            name: 'HomeWidget',
+            displayName: 'Light',
+            description: WIDGET_DESCRIPTION,
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+          },
+          {
+            name: 'LockScreenWidget',
+            displayName: 'Light',
+            description: WIDGET_DESCRIPTION,
+            ios: {
+              supportedFamilies: ['accessoryCircular', 'accessoryRectangular', 'accessoryInline'],
+            },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            name: 'HomeWidget',
+            label: 'Light',
+            description: WIDGET_DESCRIPTION,
+            minWidth: '130dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal|vertical',
+            // The shortest period that Android allows.
+            updatePeriodMillis: 30 * 60_000,
+          },
+        ],
+      },
+    ],
     ['expo-notifications', { icon: './assets/symbol.png', color: '#F5A83C' }],
     [
       'expo-splash-screen',

@@ -30,6 +30,11 @@ export const launchOptionsSchema = z.object({
     .pipe(directionSchema)
     .prefault('270,4'),
   compass: z.enum(['high', 'low', 'none']).default('high'),
+  /** `unavailable` does not start, `failing` takes no still, and `untagged` stills have no EXIF. */
+  camera: z.enum(['working', 'unavailable', 'failing', 'untagged']).default('working'),
+  /** Who stands in front of the camera in Portrait Coach. */
+  faces: z.enum(['one', 'distant', 'tiny', 'two', 'none']).default('one'),
+  skin: z.enum(['light', 'medium', 'dark']).default('medium'),
   /** What the fake store account already owns. */
   plan: z.enum(PAID_PLANS).optional(),
   storage: z.enum(['working', 'unreadable', 'full']).default('working'),

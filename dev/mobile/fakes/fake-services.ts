@@ -15,6 +15,7 @@ import { createFakeForecastSource } from './forecast-source';
 import { createFakeGeocoder } from './geocoder';
 import { createFakeGeolocation } from './geolocation';
 import { createFakeHaptics } from './haptics';
+import { createFakeLiveCountdown } from './live-countdown';
 import { FakeMapView } from './map-view';
 import { createFakeOrientationSensor } from './orientation-sensor';
 import { createFakePhotoLibrary } from './photo-library';
@@ -22,6 +23,7 @@ import { createFakeNotifications } from './notifications';
 import { createFakeRowStorage, type FakeRowStorage } from './row-storage';
 import { createFakeSharing } from './sharing';
 import { createFakeTerrainSource } from './terrain-source';
+import { createFakeTimelineDisplay } from './timeline-display';
 import { createFakeTreatmentSource } from './treatment-source';
 
 export type FakeServices = Services & { dialogs: FakeDialogs; storage: FakeRowStorage };
@@ -32,6 +34,7 @@ export function createFakeServices(options: LaunchOptions): FakeServices {
   const dialogs = createFakeDialogs();
   const orientationSensor = createFakeOrientationSensor(options);
   return {
+    appearance: { setColorScheme: () => undefined },
     appLifecycle: createFakeAppLifecycle(),
     billing: createFakeBilling(options, dialogs, connectivity),
     camera: createFakeCamera(options),
@@ -47,6 +50,7 @@ export function createFakeServices(options: LaunchOptions): FakeServices {
     geolocation: createFakeGeolocation(options),
     haptics: createFakeHaptics(),
     legalUrls: { terms: 'https://example.com/terms', privacy: 'https://example.com/privacy' },
+    liveCountdown: createFakeLiveCountdown(options),
     notifications: createFakeNotifications(options, clock),
     orientationSensor,
     photoLibrary: createFakePhotoLibrary(dialogs),
@@ -55,7 +59,9 @@ export function createFakeServices(options: LaunchOptions): FakeServices {
     storage: createFakeRowStorage(options.storage),
     terrainSource: createFakeTerrainSource(connectivity),
     treatmentSource: createFakeTreatmentSource(connectivity),
-    CameraView: createFakeCameraView(orientationSensor),
+    watch: createFakeTimelineDisplay(),
+    widgets: createFakeTimelineDisplay(),
+    CameraView: createFakeCameraView(orientationSensor, options, clock),
     DateTimePicker: FakeDateTimePicker,
     MapView: FakeMapView,
   };

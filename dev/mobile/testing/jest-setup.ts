@@ -25,3 +25,6 @@ console.error = console.warn = (...parts) => warnings.push(format(...parts));
 afterEach(() => {
   if (warnings.length > 0) throw new Error(warnings.splice(0).join('\n\n'));
 });
+
+// React's development build records a stack for each element, and Jest's depth of 100 is slow.
+Error.stackTraceLimit = 8;

@@ -1,8 +1,10 @@
 import type { Href } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Image from 'lucide-react-native/icons/image';
 import Mountain from 'lucide-react-native/icons/mountain';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import Settings from 'lucide-react-native/icons/settings';
 import Timer from 'lucide-react-native/icons/timer';
 import type { Glyph } from '../ui/icon';
@@ -30,6 +32,12 @@ export const TOOLS: Tool[] = [
     href: '/tools/viewpoint',
   },
   {
+    title: 'Portrait Coach',
+    description: 'Measure the light on a face, step by step',
+    glyph: ScanFace,
+    href: '/portrait-coach',
+  },
+  {
     title: 'Horizon Scan',
     description: 'Correct the times for ridges and rooftops',
     glyph: Mountain,
@@ -40,6 +48,12 @@ export const TOOLS: Tool[] = [
     description: 'Long exposures with ND filters',
     glyph: Timer,
     href: '/nd-calculator',
+  },
+  {
+    title: 'Reminders',
+    description: 'Alerts that follow the light through the year',
+    glyph: Bell,
+    href: '/reminders',
   },
   {
     title: 'Settings',

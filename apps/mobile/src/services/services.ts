@@ -14,6 +14,7 @@ import type { Geocoder } from './geocoder';
 import type { Files } from './files';
 import type { Geolocation } from './geolocation';
 import type { Haptics } from './haptics';
+import type { LiveCountdown } from './live-countdown';
 import type { MapViewProps } from './map-view';
 import type { OrientationSensor } from './orientation-sensor';
 import type { PhotoLibrary } from './photo-library';
@@ -21,10 +22,13 @@ import type { Notifications } from './notifications';
 import type { RowStorage } from './row-storage';
 import type { Sharing } from './sharing';
 import type { TerrainSource } from './terrain-source';
+import type { TimelineDisplay } from './timeline-display';
 import type { TreatmentSource } from './treatment-source';
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
 export type Services = {
+  /** Sets the colours of alerts, keyboards and share sheets. */
+  appearance: { setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void };
   appLifecycle: AppLifecycle;
   billing: Billing;
   camera: Camera;
@@ -41,6 +45,7 @@ export type Services = {
   geolocation: Geolocation;
   haptics: Haptics;
   legalUrls: { terms: string; privacy: string };
+  liveCountdown: LiveCountdown;
   notifications: Notifications;
   orientationSensor: OrientationSensor;
   photoLibrary: PhotoLibrary;
@@ -49,6 +54,9 @@ export type Services = {
   storage: RowStorage;
   terrainSource: TerrainSource;
   treatmentSource: TreatmentSource;
+  /** Null on Android. */
+  watch: TimelineDisplay | null;
+  widgets: TimelineDisplay;
   CameraView: ComponentType<CameraViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   MapView: ComponentType<MapViewProps>;

@@ -1,5 +1,5 @@
 import { entitlementSchema } from '@golden-hour/domain/entitlement';
-import { filterStopsSchema } from '@golden-hour/domain/exposure';
+import { DEFAULT_LENS, filterStopsSchema, lensSchema } from '@golden-hour/domain/exposure';
 import {
   analyticsEventSchema,
   DEFAULT_TREATMENTS,
@@ -9,6 +9,7 @@ import {
 import { directionSchema, geoLocationSchema } from '@golden-hour/domain/geo';
 import { MIN_HORIZON_POINT_COUNT } from '@golden-hour/domain/horizon';
 import { MAX_SPOT_NAME_LENGTH } from '@golden-hour/domain/spots';
+import { reminderSchema } from '@golden-hour/domain/reminders';
 import { isValidTimeZone } from '@golden-hour/domain/time';
 import { unitsSchema } from '@golden-hour/domain/units';
 import { subjectSchema } from '@golden-hour/domain/viewpoints';
@@ -73,8 +74,27 @@ export const forecastsTable = defineTable('forecasts', cachedForecastSchema);
 
 export const queuedEventsTable = defineTable('queuedEvents', analyticsEventSchema);
 
+export const remindersTable = defineTable('reminders', reminderSchema);
+
+const reminderDeliverySchema = z.enum(['onTime', 'inexact', 'denied', 'undetermined', 'failed']);
+export type ReminderDelivery = z.infer<typeof reminderDeliverySchema>;
+/** The outcome of the last attempt to schedule the reminders. */
+export const reminderDeliverySetting = defineSetting(
+  'reminderDelivery',
+  reminderDeliverySchema,
+  'onTime',
+);
+
+/** When the live countdown reaches zero. Null while none is displayed. */
+export const countdownEndMsSetting = defineSetting('countdownEndMs', z.number().nullable(), null);
+
 /** The tables whose rows are deleted with the spot that their `spotId` names. */
-export const SPOT_OWNED_TABLES = [forecastsTable, horizonProfilesTable, lightTargetsTable];
+export const SPOT_OWNED_TABLES = [
+  remindersTable,
+  forecastsTable,
+  horizonProfilesTable,
+  lightTargetsTable,
+];
 
 export const MAX_FILTER_STACK_NAME_LENGTH = 60;
 const filterStackSchema = z.object({
@@ -137,6 +157,7 @@ export const reportedPurchaseIdsSetting = defineSetting(
 export const subjectSetting = defineSetting('subject', subjectSchema.nullable(), null);
 
 export const schemaVersionSetting = defineSetting('schemaVersion', z.int(), SCHEMA_VERSION);
+export const lensSetting = defineSetting('lens', lensSchema, DEFAULT_LENS);
 export const unitsSetting = defineSetting('units', unitsSchema, 'metric');
 export const themeSetting = defineSetting('theme', z.enum(['system', 'light', 'dark']), 'system');
 /** Overrides `themeSetting` with the red theme. */

@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import type { Store } from 'tinybase';
 import type { AutoSave } from './auto-save';
 import type { OpenedStore } from './open-store';
@@ -42,6 +42,24 @@ export function useRow<Row>(table: Table<Row>, rowId: string | null): Row | null
   return useTableSelector(table.id, (store) =>
     rowId === null ? null : table.getRow(store, rowId),
   );
+}
+
+type RowsSelector<Row> = (store: Store) => (Row | null)[];
+
+function memoizeRowsSelector<Row>(selectRows: RowsSelector<Row>): RowsSelector<Row> {
+  let lastRows: (Row | null)[] = [];
+  return (store) => {
+    const rows = selectRows(store);
+    if (rows.length !== lastRows.length || rows.some((row, index) => row !== lastRows[index]))
+      lastRows = rows;
+    return lastRows;
+  };
+}
+
+/** Parses only the selected rows. Returns the same array until they or `selectRows` change. */
+export function useRows<Row>(table: Table<Row>, selectRows: RowsSelector<Row>): (Row | null)[] {
+  const selectStableRows = useMemo(() => memoizeRowsSelector(selectRows), [selectRows]);
+  return useTableSelector(table.id, selectStableRows);
 }
 
 export function useSetting<Value>(setting: Setting<Value>): [Value, (value: Value) => void] {

@@ -46,10 +46,19 @@ export function findCorrectedRiseSetEvents(
   interval: Interval,
   horizonPoints: readonly Direction[],
 ): CorrectedRiseSetEvent[] {
-  const bounds = expandInterval(interval, MAX_PASS_MS);
+  const lowerTransitsMs = findHourAngleTimes(
+    object,
+    location,
+    expandInterval(interval, MAX_PASS_MS),
+    0.5,
+  );
+  // The passes that overlap `interval`.
+  const bounds = {
+    startMs: Math.max(...lowerTransitsMs.filter((timeMs) => timeMs <= interval.startMs)),
+    endMs: Math.min(...lowerTransitsMs.filter((timeMs) => timeMs >= interval.endMs)),
+  };
   const flatEvents = findRiseSetEvents(object, location, bounds);
   const ridgeEvents = findRiseSetEvents(object, location, bounds, horizonPoints);
-  const lowerTransitsMs = findHourAngleTimes(object, location, bounds, 0.5);
 
   return lowerTransitsMs
     .flatMap((startMs, index) => {

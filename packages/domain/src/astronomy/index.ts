@@ -7,6 +7,7 @@ export {
   type Approach,
 } from './alignments';
 export * from './corrected-rise-set';
+export * from './daily-events';
 export { findDarkIntervals, findStarlightIntervals } from './dark-sky';
 export * from './direct-sun';
 export * from './eclipse-contacts';
@@ -25,4 +26,5 @@ export { getBodyPosition, sampleBodyPositions, type BodyPosition } from './posit
 export { getGeometricAltitudeDeg } from './refraction';
 export * from './rise-set';
 export type { CelestialBody, SkyObject } from './sky-objects';
+export * from './sun-altitude-intervals';
 export * from './sun-events';

@@ -1,10 +1,12 @@
 import { findEnclosingLightPhase, LIGHT_PHASE_NAMES } from '@golden-hour/domain/astronomy';
+import { suggestReminderEvent } from '@golden-hour/domain/reminders';
 import { createMomentPlan } from '@golden-hour/domain/shoot-plan';
 import { formatDate, formatIntervalDuration, formatTimeRange } from '@golden-hour/domain/time';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { z } from 'zod';
 import { MomentVerdicts } from '../../components/forecast/moment-verdicts';
+import { SetReminderButton } from '../../components/set-reminder-button';
 import { SharePlanButton } from '../../components/share-plan/share-plan-button';
 import { TimeZoneLabel } from '../../components/time-zone-label';
 import { useNowMs, useTimeFormat } from '../../hooks/use-clock';
@@ -48,6 +50,7 @@ export function MomentScreen(): ReactElement {
           timeMs={timeMs}
           onChangeTime={(chosenMs) => router.setParams({ timeMs: chosenMs })}
         />
+        <SetReminderButton getEvent={() => suggestReminderEvent(location, timeMs)} />
         <SharePlanButton createPlan={() => createMomentPlan(location, timeMs)} />
         <MomentVerdicts location={location} timeMs={timeMs} />
         <ListSection title="Good for">

@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RevalidationProvider } from '../../hooks/revalidation-provider';
+import { useDeviceSync } from '../../hooks/use-device-sync';
 import { DateSelectionProvider } from '../../hooks/use-selected-date';
 import { useServerSync } from '../../hooks/use-server-sync';
 import { ServicesContext, type Services } from '../../services/services';
@@ -17,6 +18,7 @@ function AppEffects(): null {
   usePositionRefresh();
   useServerSync();
   useEntitlementSync();
+  useDeviceSync();
   return null;
 }
 

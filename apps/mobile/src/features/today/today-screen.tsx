@@ -2,6 +2,7 @@ import { createMomentPlan } from '@golden-hour/domain/shoot-plan';
 import { getLocalTimeMs } from '@golden-hour/domain/time';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
+import { CountdownControl } from '../../components/countdown-control';
 import { PlanningHeader } from '../../components/planning-header';
 import { PolarNotice } from '../../components/polar-notice';
 import { SharePlanButton } from '../../components/share-plan/share-plan-button';
@@ -44,6 +45,7 @@ export function TodayScreen(): ReactElement {
         {selectedTimeMs !== null && (
           <SharePlanButton createPlan={() => createMomentPlan(location, selectedTimeMs)} />
         )}
+        {isLive && <CountdownControl />}
         {!isLive && (
           <Button
             label="Back to now"
