@@ -78,7 +78,7 @@ describe('computeViewpoint', () => {
 });
 
 describe('findSubjectCrossings', () => {
-  it('finds the full moon setting at dawn, then rising at dusk', () => {
+  it('orders the crossings of a full moon day by time', () => {
     expect(findSubjectCrossings(QUERY, FULL_MOON_DAY)).toMatchObject([
       { isRising: false },
       { isRising: true },

@@ -36,7 +36,7 @@ export type SubjectCrossing = Crossing;
 /** Each pass corrects the great-circle estimate by its error on the ellipsoid. */
 const CORRECTION_COUNT = 3;
 
-function findStandingLocation(
+function findObserverLocation(
   { body, subject, distanceM }: ViewpointQuery,
   timeMs: number,
 ): GeoLocation {
@@ -58,7 +58,7 @@ export function computeViewpoint(query: ViewpointQuery, timeMs: number): Viewpoi
   const { body, subject, distanceM, groundElevationM } = query;
   const projectAngleM = (angleDeg: number): number =>
     distanceM * Math.tan(angleDeg * RADIANS_PER_DEGREE);
-  const location = findStandingLocation(query, timeMs);
+  const location = findObserverLocation(query, timeMs);
   const position = getBodyPosition(body, location, timeMs);
   const topAltitudeDeg = getSubjectAltitudeDeg(subject, distanceM, groundElevationM);
   return {

@@ -65,7 +65,7 @@ export function CrossingDetails({
   const timeText = formatTime(timeMs, timeFormat);
   const viewpoint = computeViewpoint(query, timeMs);
   const { azimuthDeg } = viewpoint.position;
-  const standingText = `Stand ${formatDistance(distanceM, units)} ${formatCompassName(azimuthDeg + 180)} of it, facing ${formatBearing(azimuthDeg)}`;
+  const instructionText = `Stand ${formatDistance(distanceM, units)} ${formatCompassName(azimuthDeg + 180)} of it, facing ${formatBearing(azimuthDeg)}`;
 
   return (
     <>
@@ -73,7 +73,7 @@ export function CrossingDetails({
         tone={body === 'sun' ? 'golden' : 'night'}
         overline={`${crossing.isRising ? 'Rising' : 'Setting'} ${body} ${offsetMs === 0 ? 'at the top of' : 'in line with'} the subject`}
         headline={timeText}
-        lines={[standingText, formatSky(body, subject, timeMs)]}
+        lines={[instructionText, formatSky(body, subject, timeMs)]}
       />
       <ViewpointMap
         subject={subject}
