@@ -1,1 +1,3 @@
+export * from './box';
+export * from './linear-color';
 export * from './rgba-image';

@@ -1,0 +1,11 @@
+export { planBacklightWalk, type BacklightWalk } from './backlight-walk';
+export * from './coach-portrait';
+export * from './daylight';
+export { measureFaceLight, type FaceLight, type Side } from './face-light';
+export type * from './instruction';
+export * from './looks';
+export * from './measure-still';
+export * from './next-suitable-time';
+export type { PortraitExposure } from './portrait-exposure';
+export * from './still';
+export { SMALL_TURN_DEG } from './turns';
