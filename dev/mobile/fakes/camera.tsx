@@ -1,14 +1,22 @@
 import { clampValue, normalizeAzimuthDeg } from '@golden-hour/domain/geo';
-import type { Camera, CameraViewProps } from '@golden-hour/mobile/src/services/camera';
-import { useSyncExternalStore, type ComponentType, type ReactElement } from 'react';
+import type { Camera, CameraViewProps, StillCamera } from '@golden-hour/mobile/src/services/camera';
+import type { Clock } from '@golden-hour/mobile/src/services/clock';
+import {
+  useEffect,
+  useImperativeHandle,
+  useSyncExternalStore,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Defs, LinearGradient, Polygon, Rect, Stop } from 'react-native-svg';
 import type { LaunchOptions } from '../launch-options';
 import type { FakeOrientationSensor } from './orientation-sensor';
-import { getRidgeAltitudeDeg } from './sample-ridge';
+import { PortraitPreview } from './portrait/portrait-preview';
+import { renderStill } from './portrait/render-still';
+import { getSyntheticScene } from './portrait/scene-source';
+import { RidgePreview } from './ridge-preview';
 
-const FIELD_OF_VIEW_DEG = 60;
 const DRAG_DEG_PER_POINT = 0.17;
 
 export type FakeCamera = Camera & { grantPermission: () => void };
@@ -24,15 +32,34 @@ export function createFakeCamera({ denied }: LaunchOptions): FakeCamera {
   };
 }
 
-/** Shows a ridge. Dragging the image turns the fake sensor. */
-export function createFakeCameraView({
-  cameraDirection,
-}: FakeOrientationSensor): ComponentType<CameraViewProps> {
-  return function FakeCameraView(): ReactElement {
+/**
+ * Shows a lit head on a screen that takes stills, and a ridge elsewhere. Dragging the image turns
+ * the fake sensor, which for the head is a walk around it.
+ */
+export function createFakeCameraView(
+  { cameraDirection }: FakeOrientationSensor,
+  options: LaunchOptions,
+  clock: Clock,
+): ComponentType<CameraViewProps> {
+  const stillCamera: StillCamera = {
+    async captureStill() {
+      if (options.camera === 'failing') throw new Error('Image could not be captured');
+      const { azimuthDeg } = cameraDirection.getValue();
+      const still = renderStill(getSyntheticScene(options, clock, azimuthDeg));
+      return options.camera === 'untagged' ? { ...still, exif: {} } : still;
+    },
+  };
+
+  return function FakeCameraView({ onError, stillCameraRef }: CameraViewProps): ReactElement {
     const { azimuthDeg, altitudeDeg } = useSyncExternalStore(
       cameraDirection.subscribe,
       cameraDirection.getValue,
     );
+    useImperativeHandle(stillCameraRef, () => stillCamera, []);
+    useEffect(() => {
+      if (options.camera === 'unavailable') onError('Another app is using the camera');
+    }, [onError]);
+
     const pan = Gesture.Pan()
       .runOnJS(true)
       .onChange(({ changeX, changeY }) => {
@@ -41,26 +68,15 @@ export function createFakeCameraView({
           altitudeDeg: clampValue(altitudeDeg + changeY * DRAG_DEG_PER_POINT, -20, 89),
         });
       });
-    const halfFieldDeg = FIELD_OF_VIEW_DEG / 2;
-    const ridgePoints = Array.from(
-      { length: FIELD_OF_VIEW_DEG + 1 },
-      (_, x) =>
-        `${x},${halfFieldDeg + altitudeDeg - getRidgeAltitudeDeg(azimuthDeg + x - halfFieldDeg)}`,
-    );
 
     return (
       <GestureDetector gesture={pan}>
         <View style={StyleSheet.absoluteFill}>
-          <Svg width="100%" height="100%" viewBox="0 0 60 60" preserveAspectRatio="xMidYMid slice">
-            <Defs>
-              <LinearGradient id="sky" x2="0" y2="1">
-                <Stop offset="0" stopColor="#3E4C7A" />
-                <Stop offset="0.7" stopColor="#EFAF68" />
-              </LinearGradient>
-            </Defs>
-            <Rect width={60} height={60} fill="url(#sky)" />
-            <Polygon points={`${ridgePoints.join(' ')} 60,200 0,200`} fill="#2B2B33" />
-          </Svg>
+          {stillCameraRef ? (
+            <PortraitPreview scene={getSyntheticScene(options, clock, azimuthDeg)} />
+          ) : (
+            <RidgePreview azimuthDeg={azimuthDeg} altitudeDeg={altitudeDeg} />
+          )}
         </View>
       </GestureDetector>
     );
