@@ -1,0 +1,1 @@
+export { PortraitCoachScreen as default } from '../features/portrait-coach/portrait-coach-screen';
