@@ -1,5 +1,5 @@
 import type { GeoLocation } from '../geo';
-import { DAY_MS, type Interval } from '../time';
+import { DAY_MS, MINUTE_MS, type Interval } from '../time';
 import { findDarkIntervals } from './dark-sky';
 import { findHighCoreIntervals, findMilkyWayWindows, MIN_CORE_ALTITUDE_DEG } from './milky-way';
 
@@ -15,6 +15,8 @@ export type NextMilkyWayWindow =
 /** The core can still be photographed at this altitude over a clear, unlit horizon. */
 export const LOW_CORE_ALTITUDE_DEG = 5;
 
+/** A shorter sight of a low core is not worth suggesting. */
+const MIN_LOW_WINDOW_MS = 30 * MINUTE_MS;
 const NEAR_SEARCH_MS = 60 * DAY_MS;
 const FAR_SEARCH_MS = 366 * DAY_MS;
 const SEARCH_CHUNK_MS = 10 * DAY_MS;
@@ -39,10 +41,14 @@ function findFirstWindow(
   location: GeoLocation,
   interval: Interval,
   minAltitudeDeg: number,
+  minDurationMs = 0,
 ): Interval | null {
   for (let startMs = interval.startMs; startMs < interval.endMs; startMs += SEARCH_CHUNK_MS) {
     const endMs = Math.min(startMs + SEARCH_CHUNK_MS, interval.endMs);
-    const [window] = findMilkyWayWindows(location, { startMs, endMs }, minAltitudeDeg);
+    const windows = findMilkyWayWindows(location, { startMs, endMs }, minAltitudeDeg);
+    const window = windows.find(
+      (candidate) => candidate.endMs - candidate.startMs >= minDurationMs,
+    );
     if (window) return window;
   }
   return null;
@@ -57,6 +63,11 @@ export function findNextMilkyWayWindow(location: GeoLocation, night: Interval): 
   }
   const skippedNightCount = Math.floor(((window?.startMs ?? year.endMs) - night.endMs) / DAY_MS);
   const earlierNights = { startMs: night.startMs, endMs: night.endMs + skippedNightCount * DAY_MS };
-  const lowWindow = findFirstWindow(location, earlierNights, LOW_CORE_ALTITUDE_DEG);
+  const lowWindow = findFirstWindow(
+    location,
+    earlierNights,
+    LOW_CORE_ALTITUDE_DEG,
+    MIN_LOW_WINDOW_MS,
+  );
   return window ? { kind: 'withinYear', window, lowWindow } : { kind: 'never', lowWindow };
 }

@@ -105,6 +105,12 @@ describe('findNextMilkyWayWindow', () => {
     expect(getMonth(lowWindow)).toBe('2027-03');
   });
 
+  it('offers no low core that lasts under half an hour', () => {
+    const { lowWindow } = findNextMilkyWayWindow({ lat: 47.7, lon: 11.35 }, getNight('2027-01-07'));
+
+    expect(lowWindow.endMs - lowWindow.startMs).toBeGreaterThanOrEqual(1_800_000);
+  });
+
   it('offers nothing where the core does not rise', () => {
     expect(findNextMilkyWayWindow(TROMSO, getNight('2027-01-07'))).toEqual({
       kind: 'never',
