@@ -1,5 +1,4 @@
 import { findNextLightWindow } from '@golden-hour/domain/astronomy';
-import { MINUTE_MS } from '@golden-hour/domain/time';
 import { canStartCountdown } from '@golden-hour/domain/widgets';
 import Timer from 'lucide-react-native/icons/timer';
 import TimerOff from 'lucide-react-native/icons/timer-off';
@@ -24,9 +23,8 @@ export function CountdownControl(): ReactElement | null {
   const nowMs = useNowMs();
   const [countdownEndMs] = useSetting(countdownEndMsSetting);
   const [status, setStatus] = useState<RequestStatus | null>(null);
-  // The timeline rounds to the minute, so there a window is over half a minute before its end.
   const canStart = useMemo(
-    () => canStartCountdown(findNextLightWindow(location, nowMs + MINUTE_MS / 2), nowMs),
+    () => canStartCountdown(findNextLightWindow(location, nowMs), nowMs),
     [location, nowMs],
   );
 

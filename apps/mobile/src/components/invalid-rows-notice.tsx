@@ -1,3 +1,4 @@
+import { formatCount } from '@golden-hour/domain/units';
 import type { ReactElement } from 'react';
 import { Notice } from '../ui/notice';
 
@@ -13,9 +14,6 @@ export function InvalidRowsNotice({
   itemName,
 }: InvalidRowsNoticeProps): ReactElement | null {
   if (invalidRowCount === 0) return null;
-  const subject =
-    invalidRowCount === 1 ? `1 saved ${itemName} is` : `${invalidRowCount} saved ${itemName}s are`;
-  return (
-    <Notice isError message={`${subject} damaged and cannot be shown. Nothing has been deleted.`} />
-  );
+  const subject = formatCount(invalidRowCount, `damaged ${itemName}`);
+  return <Notice isError message={`${subject} cannot be shown. Nothing has been deleted.`} />;
 }

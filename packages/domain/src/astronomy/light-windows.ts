@@ -1,5 +1,5 @@
 import type { GeoLocation } from '../geo';
-import { getMidpointMs, type Interval } from '../time';
+import { getMidpointMs, roundToMinute, type Interval } from '../time';
 import { searchGrowingSpans } from './altitude-search';
 import { findCompleteLightPhases, PHASE_MIN_ALTITUDE_DEG } from './light-phases';
 import { createTrack } from './positions';
@@ -31,9 +31,14 @@ export function findLightWindows(location: GeoLocation, interval: Interval): Lig
   });
 }
 
-/** Returns the light window in progress at `timeMs`, or else the next one. */
+/**
+ * Returns the light window in progress at `timeMs`, or else the next one. A window is over at its
+ * displayed end, which is rounded to the minute.
+ */
 export function findNextLightWindow(location: GeoLocation, timeMs: number): LightWindow {
-  return searchGrowingSpans(
-    (spanMs) => findLightWindows(location, { startMs: timeMs, endMs: timeMs + spanMs })[0],
+  return searchGrowingSpans((spanMs) =>
+    findLightWindows(location, { startMs: timeMs, endMs: timeMs + spanMs }).find(
+      ({ endMs }) => roundToMinute(endMs) > timeMs,
+    ),
   );
 }

@@ -5,10 +5,8 @@ import {
   type GeoLocation,
 } from '@golden-hour/domain/geo';
 import type { ReactElement } from 'react';
-import { CompassRose } from '../../components/compass-rose';
+import { CompassCard } from '../../components/compass-card';
 import { useCameraDirection } from '../../hooks/use-camera-direction';
-import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 const ON_TARGET_DEG = 5;
@@ -34,27 +32,20 @@ export function FacingCompass({
   const headingDeg = orientation.status === 'ready' ? orientation.headingDeg : undefined;
   const facingAzimuthDeg = sunAzimuthDeg + (facingOffsetDeg ?? 0);
   return (
-    <Card>
-      <Row gap="lg">
-        <CompassRose
-          sunAzimuthDeg={sunAzimuthDeg}
-          facingAzimuthDeg={facingAzimuthDeg}
-          topAzimuthDeg={headingDeg}
-        />
-        <Column gap="xs" isFlexible>
-          <Text variant="heading">
-            Face {formatCompassName(facingAzimuthDeg)}, {formatAzimuth(facingAzimuthDeg)}
-          </Text>
-          <Text color="secondaryText">
-            {facingOffsetDeg === null
-              ? 'Toward the sun'
-              : 'At the same angle to the sun as your photo'}
-          </Text>
-          {headingDeg !== undefined && (
-            <Text>{formatTurn(getAzimuthDifferenceDeg(headingDeg, facingAzimuthDeg))}</Text>
-          )}
-        </Column>
-      </Row>
-    </Card>
+    <CompassCard
+      sunAzimuthDeg={sunAzimuthDeg}
+      facingAzimuthDeg={facingAzimuthDeg}
+      topAzimuthDeg={headingDeg}
+    >
+      <Text variant="heading">
+        Face {formatCompassName(facingAzimuthDeg)}, {formatAzimuth(facingAzimuthDeg)}
+      </Text>
+      <Text color="secondaryText">
+        {facingOffsetDeg === null ? 'Toward the sun' : 'At the same angle to the sun as your photo'}
+      </Text>
+      {headingDeg !== undefined && (
+        <Text>{formatTurn(getAzimuthDifferenceDeg(headingDeg, facingAzimuthDeg))}</Text>
+      )}
+    </CompassCard>
   );
 }

@@ -2,13 +2,11 @@ import { getBodyPosition } from '@golden-hour/domain/astronomy';
 import { formatAltitude, formatAzimuth, formatCompassName } from '@golden-hour/domain/geo';
 import { formatIsoTime, formatTime, getLocalDate, getLocalTimeMs } from '@golden-hour/domain/time';
 import { useState, type ReactElement } from 'react';
-import { CompassRose } from '../../components/compass-rose';
+import { CompassCard } from '../../components/compass-card';
 import { useTimeFormat } from '../../hooks/use-clock';
 import { useServices } from '../../services/services';
 import type { PlanningLocation } from '../../store/planning-location';
 import { TextButton } from '../../ui/button';
-import { Card } from '../../ui/card';
-import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 
 type SunDirectionCardProps = {
@@ -34,18 +32,14 @@ export function SunDirectionCard({
   }
 
   return (
-    <Card>
-      <Row gap="lg">
-        <CompassRose sunAzimuthDeg={azimuthDeg} />
-        <Column gap="none" isFlexible>
-          <Text variant="heading">At {formatTime(timeMs, timeFormat)}</Text>
-          <Text color="secondaryText">
-            Sun {formatAltitude(altitudeDeg, 0)}, in the {formatCompassName(azimuthDeg)} (
-            {formatAzimuth(azimuthDeg)})
-          </Text>
-          <TextButton label="Change time" onPress={() => setIsPickerOpen(true)} />
-        </Column>
-      </Row>
+    <CompassCard sunAzimuthDeg={azimuthDeg}>
+      <Text variant="heading">At {formatTime(timeMs, timeFormat)}</Text>
+      <Text color="secondaryText">
+        Sun {formatAltitude(altitudeDeg, 0)}, in the {formatCompassName(azimuthDeg)} (
+        {formatAzimuth(azimuthDeg)})
+      </Text>
+      <TextButton label="Change time" onPress={() => setIsPickerOpen(true)} />
+
       {isPickerOpen && (
         <DateTimePicker
           mode="time"
@@ -54,6 +48,6 @@ export function SunDirectionCard({
           onCancel={() => setIsPickerOpen(false)}
         />
       )}
-    </Card>
+    </CompassCard>
   );
 }

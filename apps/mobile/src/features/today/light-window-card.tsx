@@ -1,5 +1,5 @@
 import { findDirectSunLimit, findNextLightWindow } from '@golden-hour/domain/astronomy';
-import { getMidpointMs, MINUTE_MS } from '@golden-hour/domain/time';
+import { getMidpointMs } from '@golden-hour/domain/time';
 import { useMemo, type ReactElement } from 'react';
 import { VerdictChips } from '../../components/forecast/verdict-chips';
 import { useTimeFormat } from '../../hooks/use-clock';
@@ -13,11 +13,7 @@ type LightWindowCardProps = { location: PlanningLocation; focusMs: number; isLiv
 /** The golden or blue hour in progress at `focusMs`, or else the next one. */
 export function LightWindowCard({ location, focusMs, isLive }: LightWindowCardProps): ReactElement {
   const timeFormat = useTimeFormat(location.timeZone);
-  // Times are shown to the nearest minute, so a window is over half a minute before its end.
-  const lightWindow = useMemo(
-    () => findNextLightWindow(location, focusMs + MINUTE_MS / 2),
-    [location, focusMs],
-  );
+  const lightWindow = useMemo(() => findNextLightWindow(location, focusMs), [location, focusMs]);
   const directSunLimit = useMemo(
     () => findDirectSunLimit(location, lightWindow, location.horizonPoints),
     [location, lightWindow],
