@@ -40,7 +40,8 @@ export function Scrubber({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS maps no trait to role="slider", so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -12,7 +12,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   const colors = useColors();
   const accessory = (
     <Switch
-      aria-label={rowProps.title}
+      // On iOS, `Switch` ignores `aria-label`.
+      accessibilityLabel={rowProps.title}
       value={isOn}
       onValueChange={onChange}
       trackColor={{ false: colors.border, true: colors.accent }}

@@ -33,7 +33,7 @@ describe('results', () => {
 
     await pressButton(/^Fri 9 Apr 2027, 18:51/);
 
-    expect(screen.getByRole('slider', { name: 'Time of day' })).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable', { name: 'Time of day' })).toHaveAccessibilityValue({
       text: /^18:51/,
     });
   });

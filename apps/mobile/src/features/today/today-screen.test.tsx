@@ -13,7 +13,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 const NOON_X = 343;
 const REINE = '67.93,13.09';
 
-const getTimeline = () => screen.getByRole('slider', { name: 'Time of day' });
+const getTimeline = () => screen.getByRole('adjustable', { name: 'Time of day' });
 
 describe('light window card', () => {
   it.each([
