@@ -29,3 +29,27 @@ it('drags the timeline cursor after onboarding', async () => {
 
   expect(await timeline.getAttribute('aria-valuetext')).toMatch(/^12:00, Daylight, Sun 51/);
 });
+
+it('keeps a saved spot across a reload', async () => {
+  const page = await openToday();
+  await page.getByLabel('Spots tab').click();
+  await page.getByRole('button', { name: 'Save as a spot' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Lighthouse');
+  await page.getByRole('button', { name: 'Save spot' }).click();
+
+  await page.reload();
+
+  expect(await page.getByRole('button', { name: /^Change place/ }).innerText()).toBe('Lighthouse');
+});
+
+it('keeps search results while Today shows one of them', async () => {
+  const page = await openToday();
+  await page.getByRole('button', { name: 'Open Light Match' }).click();
+  await page.getByRole('button', { name: 'Choose a photo' }).click();
+  await page.getByRole('button', { name: 'Sunset in the Algarve' }).click();
+  await page.getByRole('button', { name: /^Best on/ }).click();
+
+  await page.getByLabel('Tools tab').click();
+
+  expect(await page.getByRole('button', { name: /^Best on/ }).innerText()).toContain('19:23');
+});
