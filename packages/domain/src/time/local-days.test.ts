@@ -1,3 +1,4 @@
+import { IANAZone } from 'luxon';
 import {
   addDays,
   findTimeZone,
@@ -56,6 +57,12 @@ it('converts a wall-clock time to an instant', () => {
 
 it('adds days across a leap day', () => {
   expect(addDays('2028-02-28', 2)).toBe('2028-03-01');
+});
+
+it('uses the legacy name of a time zone that the device rejects', () => {
+  jest.spyOn(IANAZone, 'isValidZone').mockReturnValueOnce(false);
+
+  expect(findTimeZone({ lat: 50.45, lon: 30.52 })).toBe('Europe/Kiev');
 });
 
 it('finds the time zone of a location', () => {

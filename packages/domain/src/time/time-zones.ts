@@ -2,6 +2,14 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 import { FixedOffsetZone, Info } from 'luxon';
 import type { GeoLocation } from '../geo';
 
+/** Hermes takes its zones from the system, which can know a renamed zone by its old name only. */
+const LEGACY_ZONE_NAMES: Partial<Record<string, string>> = {
+  'America/Nuuk': 'America/Godthab',
+  'Asia/Kolkata': 'Asia/Calcutta',
+  'Asia/Yangon': 'Asia/Rangoon',
+  'Europe/Kyiv': 'Europe/Kiev',
+};
+
 /** Accepts an IANA name that this device knows, or a fixed offset such as "UTC+2". */
 export function isValidTimeZone(timeZone: string): boolean {
   const zone = Info.normalizeZone(timeZone);
@@ -15,6 +23,8 @@ export function isValidTimeZone(timeZone: string): boolean {
 export function findTimeZone({ lat, lon }: GeoLocation): string {
   const timeZone = lookUpTimeZone(lat, lon);
   if (isValidTimeZone(timeZone)) return timeZone;
+  const legacyName = LEGACY_ZONE_NAMES[timeZone];
+  if (legacyName && isValidTimeZone(legacyName)) return legacyName;
   return FixedOffsetZone.instance(Math.round(lon / 15) * 60).name;
 }
 
