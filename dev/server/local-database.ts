@@ -38,13 +38,25 @@ export async function createDatabaseIfMissing(databaseName: string): Promise<str
   return getDatabaseUrl(databaseName);
 }
 
-type TemporaryDatabase = { databaseUrl: string; dropDatabase: () => Promise<void> };
+type TemporaryDatabase = {
+  databaseUrl: string;
+  /** Ends every connection to the database from PostgreSQL's side. */
+  dropConnections: () => Promise<void>;
+  dropDatabase: () => Promise<void>;
+};
 
 /** Creates an empty database for a test or a benchmark. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `golden_hour_test_${randomUUID().replaceAll('-', '')}`;
   return {
     databaseUrl: await createDatabaseIfMissing(databaseName),
+    dropConnections: () =>
+      runMaintenanceTask(getDatabaseUrl(MAINTENANCE_DATABASE_NAME), (database) =>
+        sql`
+          SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+          WHERE datname = ${databaseName} AND usename = current_user
+        `.execute(database),
+      ),
     dropDatabase: () =>
       runMaintenanceTask(getDatabaseUrl(MAINTENANCE_DATABASE_NAME), (database) =>
         sql`DROP DATABASE ${sql.id(databaseName)} WITH (FORCE)`.execute(database),

@@ -1,3 +1,4 @@
+import { encodeTile } from '@golden-hour/dev-server/fakes/sample-terrain';
 import {
   createResponder,
   FAULTS,
@@ -64,6 +65,31 @@ describe('against the real server', () => {
     ]);
   });
 
+  it('fetches a terrain horizon', async () => {
+    const { terrainSource } = await connectToServer();
+
+    expect(await terrainSource.fetchHorizon({ lat: 0, lon: 0 }, 46)).toMatchObject({
+      status: 'ok',
+      data: { elevationM: 800, attribution: 'Sample terrain' },
+    });
+  });
+
+  it('sends the elevation of land below sea level', async () => {
+    const { terrainSource, fetchTile } = await connectToServer();
+    fetchTile.mockResolvedValue(encodeTile(new Float32Array(256 * 256).fill(-700)));
+
+    const { data } = await terrainSource.fetchHorizon({ lat: 31.5, lon: 35.4 }, -430);
+
+    expect(data.elevationM).toBe(-430);
+  });
+
+  it('reports missing terrain as busy', async () => {
+    const { terrainSource, fetchTile } = await connectToServer();
+    fetchTile.mockRejectedValue(new UpstreamError('Provider failed'));
+
+    expect(await terrainSource.fetchHorizon(GREENWICH, null)).toEqual({ status: 'busy' });
+  });
+
   it('fetches treatments', async () => {
     await context.database
       .insertInto('treatments')
@@ -125,11 +151,11 @@ describe('privacy', () => {
   /** Calls every adapter, against a server that sets a cookie. */
   async function sendAllRequests() {
     mock.handleRequest = createResponder(500, '', { 'set-cookie': 'id=session-1' });
-    const { eventSink, forecastSource, geocoder, treatmentSource } = createHttpServices(
-      mock.baseUrl,
-    );
+    const { eventSink, forecastSource, geocoder, terrainSource, treatmentSource } =
+      createHttpServices(mock.baseUrl);
     await treatmentSource.fetchTreatments('install-1');
     await forecastSource.fetchForecast(GREENWICH, null);
+    await terrainSource.fetchHorizon(GREENWICH, null);
     await geocoder.searchLocations('Greenwich');
     await eventSink.sendEvents({ installId: 'install-1', events: [] });
   }
@@ -142,7 +168,7 @@ describe('privacy', () => {
     const sentValues = mock.requests.map((request) =>
       JSON.stringify(request).match(SENSITIVE_VALUES_PATTERN),
     );
-    expect(sentValues).toEqual([['install-1'], ['51.47'], ['Greenwich'], ['install-1']]);
+    expect(sentValues).toEqual([['install-1'], ['51.47'], ['51.47'], ['Greenwich'], ['install-1']]);
   });
 
   // Node's fetch has no cookie store, so only the option shows what a phone will do.
@@ -151,6 +177,6 @@ describe('privacy', () => {
 
     await sendAllRequests();
 
-    expect(fetchSpy.mock.calls.map(([, init]) => init.credentials)).toEqual(Array(4).fill('omit'));
+    expect(fetchSpy.mock.calls.map(([, init]) => init.credentials)).toEqual(Array(5).fill('omit'));
   });
 });

@@ -1,6 +1,4 @@
 import { setUpTestApps } from '@golden-hour/dev-server/testing/test-app';
-import { sql } from 'kysely';
-import { runMaintenanceTask } from './database/database';
 import { UpstreamError } from './upstream/upstream-error';
 
 const context = setUpTestApps();
@@ -71,12 +69,7 @@ describe('GET /health', () => {
     const { app } = await context.createApp();
     await app.inject('/health');
 
-    await runMaintenanceTask(context.databaseUrl, (database) =>
-      sql`
-        SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
-        WHERE datname = current_database() AND usename = current_user AND pid <> pg_backend_pid()
-      `.execute(database),
-    );
+    await context.dropConnections();
 
     expect((await app.inject('/health')).statusCode).toBe(200);
   });

@@ -18,13 +18,19 @@ import { registerGeocodeRoute } from './geocoding/geocode-route';
 import type { GeocodingProvider } from './geocoding/geocoding-provider';
 import { registerHealthRoute } from './health-route';
 import { createLoggerOptions, type LogStream } from './logger-options';
+import { registerHorizonRoute } from './terrain/horizon-route';
+import type { TerrainProvider } from './terrain/terrain-provider';
 import { registerTreatmentsRoute } from './treatments/treatments-route';
 
 /** A full batch of events takes at most 8 KB. */
 const BODY_LIMIT_BYTES = 16_384;
 const REQUEST_TIMEOUT_MS = 10_000;
 
-export type Providers = { forecast: ForecastProvider; geocoding: GeocodingProvider };
+export type Providers = {
+  forecast: ForecastProvider;
+  geocoding: GeocodingProvider;
+  terrain: TerrainProvider;
+};
 
 type AppOptions = {
   config: HttpConfig;
@@ -70,6 +76,7 @@ export async function buildApp({
 
   registerForecastRoute(app, database, providers.forecast);
   registerGeocodeRoute(app, database, providers.geocoding);
+  registerHorizonRoute(app, database, providers.terrain, config.HORIZON_RATE_LIMIT_PER_MINUTE);
   registerTreatmentsRoute(app, database);
   registerEventsRoute(app, database);
   registerHealthRoute(app, database);

@@ -24,6 +24,7 @@ export const httpConfigSchema = z.object({
     .union([booleanSchema, addressListSchema], 'must be true, false or a list of IP ranges')
     .default(false),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(300),
+  HORIZON_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(30),
 });
 export type HttpConfig = z.infer<typeof httpConfigSchema>;
 
@@ -34,6 +35,9 @@ export const configSchema = httpConfigSchema.extend({
   // MET Norway allows 20 requests per second, summed over all instances.
   MET_NORWAY_REQUESTS_PER_SECOND: z.coerce.number().positive().max(20).default(10),
   PHOTON_URL: httpUrlSchema,
+  TERRAIN_TILE_URL: httpUrlSchema.default(
+    'https://s3.amazonaws.com/elevation-tiles-prod/terrarium',
+  ),
 });
 
 /** Throws one error that names every invalid variable. An empty variable counts as unset. */

@@ -5,6 +5,7 @@ import { migrateDatabase } from './database/migrate-database';
 import { createMetNorwayProvider } from './forecast/met-norway-provider';
 import { createPhotonProvider } from './geocoding/photon-provider';
 import { exitWithError, startServer } from './start-server';
+import { createTerrainTilesProvider } from './terrain/terrain-tiles-provider';
 
 async function runProductionServer(): Promise<void> {
   const config = parseEnvironment(configSchema, process.env);
@@ -16,6 +17,7 @@ async function runProductionServer(): Promise<void> {
       userAgent,
     }),
     geocoding: createPhotonProvider({ baseUrl: config.PHOTON_URL, userAgent }),
+    terrain: createTerrainTilesProvider({ baseUrl: config.TERRAIN_TILE_URL, userAgent }),
   };
 
   await migrateDatabase(config.DATABASE_URL);

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@golden-hour/domain/time';
 import type { Providers } from '@golden-hour/server/src/build-app';
 import { searchSampleLocations } from './sample-locations';
+import { encodeTile, getSampleElevationM, sampleTile } from './sample-terrain';
 import { createSampleForecast } from './sample-weather';
 
 export function createFakeProviders(): Providers {
@@ -19,5 +20,9 @@ export function createFakeProviders(): Providers {
       },
     },
     geocoding: { searchLocations: async (queryText) => searchSampleLocations(queryText) },
+    terrain: {
+      attribution: 'Sample terrain',
+      fetchTile: async (tileId) => encodeTile(sampleTile(tileId, getSampleElevationM)),
+    },
   };
 }

@@ -34,9 +34,11 @@ export function setUpTestApps() {
         app,
         fetchForecast: jest.spyOn(providers.forecast, 'fetchForecast'),
         searchLocations: jest.spyOn(providers.geocoding, 'searchLocations'),
+        fetchTile: jest.spyOn(providers.terrain, 'fetchTile'),
         getLog: () => logLines.join(''),
       };
     },
+    dropConnections: () => temporaryDatabase.dropConnections(),
     /** Returns a database that rejects every query, because it does not exist. */
     createFailingDatabase() {
       const url = new URL(context.databaseUrl);
@@ -55,7 +57,8 @@ export function setUpTestApps() {
     // Null after a failed `beforeAll`, whose error must stay the only one.
     if (!context.database) return;
     await sql`
-      DELETE FROM forecast_cache; DELETE FROM geocode_cache; DELETE FROM treatments; DELETE FROM events
+      DELETE FROM forecast_cache; DELETE FROM geocode_cache; DELETE FROM terrain_tiles;
+      DELETE FROM treatments; DELETE FROM events
     `.execute(context.database);
   });
   afterEach(() => Promise.all(apps.splice(0).map((app) => app.close())));

@@ -38,6 +38,20 @@ describe('cache cleanup', () => {
     expect(rows).toEqual([{ cell_id: 'recent' }]);
   });
 
+  it('keeps the 20,000 newest terrain tiles', async () => {
+    await sql`INSERT INTO terrain_tiles
+      SELECT age, '', now() - age * interval '1 minute' FROM generate_series(1, 20002) AS age
+    `.execute(context.database);
+    const { app } = await context.createApp();
+
+    await app.ready();
+
+    const { rows } = await sql`SELECT max(tile_id::int) FROM terrain_tiles`.execute(
+      context.database,
+    );
+    expect(rows).toEqual([{ max: 20_000 }]);
+  });
+
   it('deletes only the expired searches', async () => {
     await sql`INSERT INTO geocode_cache VALUES
       ('fresh', '{}', now() + interval '1 hour'), ('expired', '{}', now() - interval '1 hour')

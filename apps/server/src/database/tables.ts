@@ -19,6 +19,13 @@ export type Tables = {
     response: JSONColumnType<GeocodeResponse>;
     expires_at: Date;
   };
+  terrain_tiles: {
+    /** "z/x/y" */
+    tile_id: string;
+    /** 32-bit floats, because zlib restores them off the main thread, and a PNG decoder cannot. */
+    elevations_gzip: Buffer;
+    fetched_at: Generated<Date>;
+  };
   treatments: {
     name: string;
     /** The row's share of installations is its allocation divided by the sum of all. */
