@@ -5,7 +5,13 @@ import type { Tables } from './tables';
 export type Database = Kysely<Tables>;
 
 /** A stalled database must not hold a request past the app's timeout. */
-const REQUEST_TIMEOUTS: PoolConfig = { connectionTimeoutMillis: 2000, query_timeout: 2000 };
+const REQUEST_TIMEOUTS: PoolConfig = {
+  connectionTimeoutMillis: 2000,
+  query_timeout: 2000,
+  // Only in this mode does `pg` close a connection whose query timed out. Otherwise one that went
+  // silent, as in a failover, would return to the pool and fail every later query.
+  pipeline: true,
+};
 const MAINTENANCE_TIMEOUTS: PoolConfig = { connectionTimeoutMillis: 10_000 };
 
 export function createDatabase(databaseUrl: string, timeouts = REQUEST_TIMEOUTS): Database {
