@@ -13,6 +13,7 @@ import { Screen } from '../../../ui/screen';
 import { ScrollContent } from '../../../ui/scroll-content';
 import { ActionsSection } from './actions-section';
 import { DetailsSection } from './details-section';
+import { HorizonSection } from './horizon-section';
 import { NextLightSection } from './next-light-section';
 import { ShortcutsSection } from './shortcuts-section';
 import { TimesSection } from './times-section';
@@ -24,6 +25,7 @@ function SpotSections({ spot }: { spot: Spot }): ReactElement {
       <NextLightSection spot={spot} location={location} />
       <ShortcutsSection spot={spot} />
       <TimesSection spot={spot} location={location} />
+      <HorizonSection spot={spot} location={location} />
       <SavedTargetList spotId={spot.id} />
       <DetailsSection spot={spot} />
       <ActionsSection spot={spot} location={location} />
