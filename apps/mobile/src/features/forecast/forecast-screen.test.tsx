@@ -38,6 +38,14 @@ describe('Verdict', () => {
     expect(screen.getByText('Fog 75% hides the distance')).toBeOnTheScreen();
   });
 
+  it('dates a window that is a week ahead', async () => {
+    await renderForecast();
+
+    await pressButton(/^Fri 16 Apr evening/);
+
+    expect(screen.getByText('16 Apr evening')).toBeOnTheScreen();
+  });
+
   it('does not step into the past', async () => {
     await renderForecast();
 

@@ -6,7 +6,7 @@ import {
   getForecastInterval,
   type VerdictWindow,
 } from '@golden-hour/domain/forecast';
-import { getMidpointMs, MINUTE_MS } from '@golden-hour/domain/time';
+import { getMidpointMs, MINUTE_MS, roundToMinute } from '@golden-hour/domain/time';
 import { useMemo } from 'react';
 import { useNowMs } from '../../hooks/use-clock';
 import { useDateSelection, useSelectedDate } from '../../hooks/use-selected-date';
@@ -29,16 +29,16 @@ export function useWindowSelection(
   const { day, isToday, selectedTimeMs } = useSelectedDate(location.timeZone);
   const focusMs = selectedTimeMs ?? (isToday ? nowMs : getMidpointMs(day));
 
-  // As on Today, a window is over half a minute before its end, when its last minute is displayed.
   const selectedWindow = useMemo(
-    () =>
-      findEnclosingVerdictWindow(location, findNextLightWindow(location, focusMs + MINUTE_MS / 2)),
+    () => findEnclosingVerdictWindow(location, findNextLightWindow(location, focusMs)),
     [location, focusMs],
   );
   const upcomingWindows = useMemo(() => {
-    const startMs = nowMs + MINUTE_MS / 2;
     const { endMs } = getForecastInterval(forecast?.hours ?? []);
-    return startMs < endMs ? findVerdictWindows(location, { startMs, endMs }) : [];
+    if (endMs <= nowMs) return [];
+    return findVerdictWindows(location, { startMs: nowMs, endMs }).filter(
+      (verdictWindow) => roundToMinute(verdictWindow.endMs) > nowMs,
+    );
   }, [location, forecast, nowMs]);
 
   return {

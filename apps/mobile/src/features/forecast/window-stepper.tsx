@@ -1,5 +1,5 @@
 import type { VerdictWindow } from '@golden-hour/domain/forecast';
-import { formatIsoDate, getLocalDate, getMidpointMs } from '@golden-hour/domain/time';
+import { addDays, formatIsoDate, getLocalDate, getMidpointMs } from '@golden-hour/domain/time';
 import type { ReactElement } from 'react';
 import { useSelectedDate } from '../../hooks/use-selected-date';
 import { Stepper } from '../../ui/stepper';
@@ -11,6 +11,17 @@ const TODAY_PERIOD_NAMES: Record<VerdictWindow['period'], string> = {
   evening: 'This evening',
   overnight: 'Tonight',
 };
+
+/** A weekday alone means one of the coming six days. */
+function formatWindowName(
+  period: VerdictWindow['period'],
+  isoDate: string,
+  todayIsoDate: string,
+): string {
+  if (isoDate === todayIsoDate) return TODAY_PERIOD_NAMES[period];
+  const isThisWeek = todayIsoDate < isoDate && isoDate <= addDays(todayIsoDate, 6);
+  return `${formatIsoDate(isoDate, isThisWeek ? 'dayName' : 'short')} ${period}`;
+}
 
 type WindowStepperProps = { selection: WindowSelection; timeZone: string };
 
@@ -26,11 +37,7 @@ export function WindowStepper({ selection, timeZone }: WindowStepperProps): Reac
   return (
     <Stepper
       stepName="light window"
-      valueText={
-        isoDate === todayIsoDate
-          ? TODAY_PERIOD_NAMES[period]
-          : `${formatIsoDate(isoDate, 'dayName')} ${period}`
-      }
+      valueText={formatWindowName(period, isoDate, todayIsoDate)}
       hasPrevious={previousWindow !== undefined}
       hasNext={nextWindow !== undefined}
       onStep={(direction) => {

@@ -1,5 +1,4 @@
 import { findNextLightWindow, type LightWindow } from '@golden-hour/domain/astronomy';
-import { MINUTE_MS } from '@golden-hour/domain/time';
 import { useMemo } from 'react';
 import { useNowMs } from '../../hooks/use-clock';
 import { useSelectedDate } from '../../hooks/use-selected-date';
@@ -9,7 +8,6 @@ import type { Spot } from '../../store/schema';
 export function useNextLightWindow(spot: Spot): LightWindow {
   const nowMs = useNowMs();
   const { day, isToday } = useSelectedDate(spot.timeZone);
-  // Times are shown to the nearest minute, so a window is over half a minute before its end.
-  const fromMs = isToday ? nowMs + MINUTE_MS / 2 : day.startMs;
+  const fromMs = isToday ? nowMs : day.startMs;
   return useMemo(() => findNextLightWindow(spot, fromMs), [spot, fromMs]);
 }

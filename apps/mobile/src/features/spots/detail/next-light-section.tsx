@@ -3,12 +3,10 @@ import { formatAzimuth, formatBearing, formatCompassName } from '@golden-hour/do
 import { getLightSide } from '@golden-hour/domain/spots';
 import { formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/time';
 import { useMemo, type ReactElement } from 'react';
-import { CompassRose } from '../../../components/compass-rose';
+import { CompassCard } from '../../../components/compass-card';
 import { TimeZoneLabel } from '../../../components/time-zone-label';
 import { useTimeFormat } from '../../../hooks/use-clock';
-import { Card } from '../../../ui/card';
 import { HeroCard } from '../../../ui/hero-card';
-import { Column, Row } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { useNextLightWindow } from '../use-next-light-window';
 import { EditSpotButton } from './edit-spot-button';
@@ -20,24 +18,19 @@ type LightSideCardProps = { facingAzimuthDeg: number; sunAzimuthDeg: number };
 function LightSideCard({ facingAzimuthDeg, sunAzimuthDeg }: LightSideCardProps): ReactElement {
   const { title, effect } = LIGHT_SIDE_TEXT[getLightSide(facingAzimuthDeg, sunAzimuthDeg)];
   return (
-    <Card>
-      <Row gap="lg">
-        <CompassRose
-          sunAzimuthDeg={sunAzimuthDeg}
-          facingAzimuthDeg={facingAzimuthDeg}
-          topAzimuthDeg={facingAzimuthDeg}
-        />
-        <Column gap="xs" isFlexible>
-          <Text variant="overline" color="secondaryText">
-            Facing {formatBearing(facingAzimuthDeg)}
-          </Text>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text color="secondaryText">{effect}</Text>
-        </Column>
-      </Row>
-    </Card>
+    <CompassCard
+      sunAzimuthDeg={sunAzimuthDeg}
+      facingAzimuthDeg={facingAzimuthDeg}
+      topAzimuthDeg={facingAzimuthDeg}
+    >
+      <Text variant="overline" color="secondaryText">
+        Facing {formatBearing(facingAzimuthDeg)}
+      </Text>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <Text color="secondaryText">{effect}</Text>
+    </CompassCard>
   );
 }
 
