@@ -34,3 +34,7 @@ it.each(VERDICT_SUBJECTS)('includes every verdict for %s', (subject) => {
 
   expect(new Set(labels)).toEqual(new Set(['go', 'maybe', 'skip']));
 });
+
+it('differs 20 km away', () => {
+  expect(createSampleForecast({ ...location, lat: 51.7 }, nowMs).hours).not.toEqual(hours);
+});

@@ -38,6 +38,11 @@ const HALF_DAY_SKIES = [
   [broken, clear],
 ].flat();
 
+/** At the preview's default location, the sequence starts with its first day. */
+const SEQUENCE_ORIGIN = { lat: 38.78, lon: -9.5 };
+/** The sequence is rotated by one day about every 10 km. */
+const ROTATION_DAYS_PER_DEGREE = 10;
+
 const HALF_DAY_HOURS = 12;
 /** As with the real provider, later hours count as interpolated. */
 const EXACT_HOUR_COUNT = 72;
@@ -54,18 +59,23 @@ function createSampleHour(sky: SampleSky, startMs: number, hourIndex: number): F
   };
 }
 
-/**
- * Returns the same ten days for every location, from its last solar midnight. `fixedSky` replaces
- * the sky of every hour.
- */
+function listHalfDaySkies({ lat, lon }: GeoLocation): SampleSky[] {
+  const offsetDeg = Math.abs(lat - SEQUENCE_ORIGIN.lat) + Math.abs(lon - SEQUENCE_ORIGIN.lon);
+  const startIndex = (2 * Math.round(offsetDeg * ROTATION_DAYS_PER_DEGREE)) % HALF_DAY_SKIES.length;
+  return [...HALF_DAY_SKIES.slice(startIndex), ...HALF_DAY_SKIES.slice(0, startIndex)];
+}
+
+/** Returns ten days from the last solar midnight. `fixedSky` replaces the sky of every hour. */
 export function createSampleForecast(
-  { lon }: GeoLocation,
+  location: GeoLocation,
   nowMs: number,
   fixedSky?: SampleSky,
 ): Forecast {
-  const solarOffsetMs = Math.round(lon / 15) * HOUR_MS;
+  const solarOffsetMs = Math.round(location.lon / 15) * HOUR_MS;
   const startMs = Math.floor((nowMs + solarOffsetMs) / DAY_MS) * DAY_MS - solarOffsetMs;
-  const skies = HALF_DAY_SKIES.flatMap((sky) => Array<SampleSky>(HALF_DAY_HOURS).fill(sky));
+  const skies = listHalfDaySkies(location).flatMap((sky) =>
+    Array<SampleSky>(HALF_DAY_HOURS).fill(sky),
+  );
   return {
     hours: skies.map((sky, hourIndex) => createSampleHour(fixedSky ?? sky, startMs, hourIndex)),
     updatedAt: new Date(Math.floor(nowMs / HOUR_MS) * HOUR_MS).toISOString(),

@@ -37,10 +37,19 @@ const cityWeightsSchema = z.object({
   darkness: weightSchema.default(40),
 });
 
+const milkyWayWeightsSchema = z.object({
+  cloud: weightSchema.default(100),
+  fog: weightSchema.default(70),
+  haze: weightSchema.default(15),
+  wind: weightSchema.default(20),
+  shortWindow: weightSchema.default(50),
+});
+
 const verdictWeightsSchema = z.object({
   landscape: landscapeWeightsSchema.prefault({}),
   portrait: portraitWeightsSchema.prefault({}),
   city: cityWeightsSchema.prefault({}),
+  milkyWay: milkyWayWeightsSchema.prefault({}),
 });
 export type VerdictWeights = z.infer<typeof verdictWeightsSchema>;
 

@@ -25,18 +25,27 @@ export function readCachedForecast(store: Store, location: GeoLocation): CachedF
   return forecastsTable.getRow(store, getForecastId(store, location));
 }
 
-/** Saves `row`. Beyond the limit, deletes the rows that were fetched longest ago. */
-export function saveCachedForecast(store: Store, row: CachedForecast): void {
-  const otherIds = store.getRowIds(forecastsTable.id).filter((rowId) => rowId !== row.id);
+/**
+ * Saves `row`. Beyond the limit, deletes the rows that were fetched longest ago, except those of
+ * `retainedLocations`.
+ */
+export function saveCachedForecast(
+  store: Store,
+  row: CachedForecast,
+  retainedLocations: readonly GeoLocation[] = [],
+): void {
   const getFetchedAtMs = (rowId: string): number =>
     forecastsTable.getRow(store, rowId)?.fetchedAtMs ?? 0;
 
   store.transaction(() => {
     forecastsTable.setRow(store, row);
-    if (otherIds.length < MAX_CACHED_FORECAST_COUNT) return;
-    otherIds
-      .sort((firstId, secondId) => getFetchedAtMs(secondId) - getFetchedAtMs(firstId))
-      .slice(MAX_CACHED_FORECAST_COUNT - 1)
+    const rowIds = store.getRowIds(forecastsTable.id);
+    if (rowIds.length <= MAX_CACHED_FORECAST_COUNT) return;
+    const retainedIds = retainedLocations.map((location) => getForecastId(store, location));
+    rowIds
+      .filter((rowId) => rowId !== row.id && !retainedIds.includes(rowId))
+      .sort((firstId, secondId) => getFetchedAtMs(firstId) - getFetchedAtMs(secondId))
+      .slice(0, rowIds.length - MAX_CACHED_FORECAST_COUNT)
       .forEach((rowId) => forecastsTable.deleteRow(store, rowId));
   });
 }

@@ -3,7 +3,7 @@ import { addSpot } from '@golden-hour/dev-mobile/testing/spots';
 import { readCachedForecast } from '../store/forecasts';
 import { forecastsTable } from '../store/schema';
 import { deleteSpot } from '../store/spots';
-import { refreshForecast } from './refresh-forecast';
+import { refreshForecast, refreshForecasts } from './refresh-forecast';
 
 const LOCATION = { lat: 51.505, lon: -0.125 };
 
@@ -151,5 +151,37 @@ describe('for a spot', () => {
     await pendingRefresh;
 
     expect(readCachedForecast(store, spot)).toBeNull();
+  });
+});
+
+describe('refreshForecasts', () => {
+  const createLocations = (lat, length) => Array.from({ length }, (_, lon) => ({ lat, lon }));
+
+  it('sends one request for spots that share a forecast', async () => {
+    await refreshForecasts(store, services, [LOCATION, { ...LOCATION, lat: 51.506 }]);
+
+    expect(fetchForecast).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['busy', 1],
+    ['unreachable', 1],
+    ['failed', 10],
+  ])('after the status %s, has sent %d of 10 requests', async (status, expectedCount) => {
+    fetchForecast.mockResolvedValueOnce({ status });
+
+    await refreshForecasts(store, services, createLocations(40, 10));
+
+    expect(fetchForecast).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('evicts none of its own locations from a full cache', async () => {
+    await refreshForecastAt('10:00');
+    services.clock.setTime('2027-04-09T10:30:00Z');
+    await refreshForecasts(store, services, createLocations(30, 15));
+
+    await refreshForecasts(store, services, [LOCATION, ...createLocations(40, 9)]);
+
+    expect(readCachedForecast(store, LOCATION)).not.toBeNull();
   });
 });

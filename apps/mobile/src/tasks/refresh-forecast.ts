@@ -14,6 +14,8 @@ const BACKOFF_MS = HOUR_MS;
 /** The forecast of a `spot` is deleted with that spot. */
 export type ForecastLocation = GeoLocation & { spot?: { id: string } | null };
 
+type ForecastServices = Pick<Services, 'clock' | 'forecastSource'>;
+
 export type ForecastRefreshStatus = 'fresh' | ApiFailure;
 
 // Both checks test an interval, not a deadline, so that setting the clock back extends neither.
@@ -32,8 +34,9 @@ function isBackingOff(store: Store, nowMs: number): boolean {
  */
 export async function refreshForecast(
   store: Store,
-  { clock, forecastSource }: Pick<Services, 'clock' | 'forecastSource'>,
+  { clock, forecastSource }: ForecastServices,
   location: ForecastLocation,
+  retainedLocations: readonly GeoLocation[] = [],
 ): Promise<ForecastRefreshStatus> {
   const cached = readCachedForecast(store, location);
   if (cached && isFresh(cached, clock.getNowMs())) return 'fresh';
@@ -51,13 +54,32 @@ export async function refreshForecast(
   if (!forecast || wasSpotDeleted) return 'failed';
 
   const serverLifetimeMs = (result.data.expiresAtMs ?? nowMs) - nowMs;
-  saveCachedForecast(store, {
+  const row = {
     id: getForecastId(store, location),
     spotId: spot?.id ?? cached?.spotId ?? null,
     forecast,
     lastModified: result.data.lastModified,
     fetchedAtMs: nowMs,
     expiresAtMs: nowMs + clampValue(serverLifetimeMs, MIN_LIFETIME_MS, MAX_LIFETIME_MS),
-  });
+  };
+  saveCachedForecast(store, row, retainedLocations);
   return 'fresh';
+}
+
+/**
+ * Refreshes `locations` one at a time, which keeps one device from filling the server's queue.
+ * Returns the last failure, and stops at one that the other locations would share.
+ */
+export async function refreshForecasts(
+  store: Store,
+  services: ForecastServices,
+  locations: readonly ForecastLocation[],
+): Promise<ForecastRefreshStatus> {
+  let overallStatus: ForecastRefreshStatus = 'fresh';
+  for (const location of locations) {
+    const status = await refreshForecast(store, services, location, locations);
+    if (status === 'unreachable' || status === 'busy') return status;
+    if (status === 'failed') overallStatus = status;
+  }
+  return overallStatus;
 }

@@ -1,6 +1,11 @@
 import type { VerdictWeights } from '@golden-hour/api-contract';
 import { getLightPhase, PHASE_MIN_ALTITUDE_DEG } from '../astronomy';
-import { createFogRule, MIN_PRECIP_MM_PER_HOUR, TRIPOD_WIND_RULE } from './common-rules';
+import {
+  createFogRule,
+  createHazeRule,
+  MIN_PRECIP_MM_PER_HOUR,
+  TRIPOD_WIND_RULE,
+} from './common-rules';
 import { formatPrecipRate, formatSunAltitude } from './format-conditions';
 import { normalizeValue, type Conditions, type PenaltyRule } from './penalty-rule';
 import { RECENT_PRECIP_HOURS } from './weather';
@@ -44,9 +49,6 @@ export const CITY_RULES: Record<keyof VerdictWeights['city'], PenaltyRule> = {
     formatBenefit: (conditions) => (isRaining(conditions) ? null : 'No rain expected'),
   },
   fog: createFogRule('hides the skyline'),
-  haze: {
-    getSeverity: ({ humidity }) => normalizeValue(humidity, 85, 100),
-    formatPenalty: ({ humidity }) => `Humidity ${humidity}% softens distant lights`,
-  },
+  haze: createHazeRule('softens distant lights'),
   wind: TRIPOD_WIND_RULE,
 };

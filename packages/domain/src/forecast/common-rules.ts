@@ -23,6 +23,13 @@ export function createFogRule(effectText: string): PenaltyRule {
   };
 }
 
+export function createHazeRule(effectText: string): PenaltyRule {
+  return {
+    getSeverity: ({ humidity }) => normalizeValue(humidity, 85, 100),
+    formatPenalty: ({ humidity }) => `Humidity ${humidity}% ${effectText}`,
+  };
+}
+
 export const TRIPOD_WIND_RULE: PenaltyRule = {
   getSeverity: ({ windSpeedMps }) => normalizeValue(windSpeedMps ?? 0, 8, 17),
   formatPenalty: (conditions) => `${formatWind(conditions)} shakes a tripod`,

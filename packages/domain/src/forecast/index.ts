@@ -1,9 +1,12 @@
 export * from './forecast-area';
 export * from './labels';
+export * from './rank-windows';
+export * from './ranking-days';
 export {
   getVerdictLabel,
   MAX_SCORE,
   VERDICT_SUBJECTS,
+  type RatedSubject,
   type Rating,
   type VerdictLabel,
   type VerdictSubject,

@@ -1,11 +1,14 @@
 import type { VerdictWeights } from '@golden-hour/api-contract';
 import { CITY_RULES } from './city-rules';
 import { LANDSCAPE_RULES } from './landscape-rules';
+import { MILKY_WAY_RULES } from './milky-way-rules';
 import type { Conditions, PenaltyRule } from './penalty-rule';
 import { PORTRAIT_RULES } from './portrait-rules';
 
 export const VERDICT_SUBJECTS = ['landscape', 'portrait', 'city'] as const;
 export type VerdictSubject = (typeof VERDICT_SUBJECTS)[number];
+/** The Milky Way is rated only in a ranking, because it has windows of its own. */
+export type RatedSubject = VerdictSubject | 'milkyWay';
 export type VerdictLabel = 'go' | 'maybe' | 'skip';
 
 export type Rating = {
@@ -23,10 +26,11 @@ const MIN_GO_SCORE = 70;
 const MIN_MAYBE_SCORE = 40;
 const DISQUALIFYING_POINTS = MAX_SCORE - MIN_MAYBE_SCORE + 1;
 
-const RULES: Record<VerdictSubject, Record<string, PenaltyRule>> = {
+const RULES: Record<RatedSubject, Record<string, PenaltyRule>> = {
   landscape: LANDSCAPE_RULES,
   portrait: PORTRAIT_RULES,
   city: CITY_RULES,
+  milkyWay: MILKY_WAY_RULES,
 };
 
 export function getVerdictLabel(score: number): VerdictLabel {
@@ -39,7 +43,7 @@ function computePenaltyPoints(rule: PenaltyRule, weight: number, conditions: Con
   return rule.isDisqualifying?.(conditions) ? Math.max(points, DISQUALIFYING_POINTS) : points;
 }
 
-function listBenefits(subject: VerdictSubject, conditions: Conditions): string[] {
+function listBenefits(subject: RatedSubject, conditions: Conditions): string[] {
   return Object.values(RULES[subject])
     .filter((rule) => rule.getSeverity(conditions) === 0)
     .flatMap((rule) => rule.formatBenefit?.(conditions) ?? []);
@@ -47,7 +51,7 @@ function listBenefits(subject: VerdictSubject, conditions: Conditions): string[]
 
 /** Subtracts the weighted penalties of `subject` from 100. Each penalty yields a reason. */
 export function scoreConditions(
-  subject: VerdictSubject,
+  subject: RatedSubject,
   conditions: Conditions,
   weights: VerdictWeights,
 ): Rating {

@@ -1,11 +1,12 @@
 import type { ForecastHour, VerdictWeights } from '@golden-hour/api-contract';
 import { findRiseSetEvents, getBodyPosition, type LightWindow } from '../astronomy';
 import type { GeoLocation } from '../geo';
-import { expandInterval, getMidpointMs, MINUTE_MS, type Interval } from '../time';
+import { expandInterval, getMidpointMs, MINUTE_MS, roundToMinute, type Interval } from '../time';
 import type { Units } from '../units';
 import {
   scoreConditions,
   VERDICT_SUBJECTS,
+  type RatedSubject,
   type Rating,
   type VerdictSubject,
 } from './score-conditions';
@@ -20,13 +21,14 @@ export type VerdictInput = {
   units: Units;
 };
 
-export type Verdict = Rating & {
-  subject: VerdictSubject;
+export type IntervalRating = Rating & {
   /** The time that was judged. */
   interval: Interval;
   /** Some of its hours were interpolated from 6-hourly data. */
   isUncertain: boolean;
 };
+
+export type Verdict = IntervalRating & { subject: VerdictSubject };
 
 export const SUBJECT_PHASES: Record<VerdictSubject, LightWindow['phase']> = {
   landscape: 'golden',
@@ -49,11 +51,12 @@ function getRiseSetLowCloud({ location, hours }: VerdictInput, interval: Interva
   return Math.max(0, ...percentages);
 }
 
-function computeVerdict(
+/** Returns null when no forecast hour covers `interval`. */
+export function rateInterval(
   input: VerdictInput,
-  subject: VerdictSubject,
+  subject: RatedSubject,
   interval: Interval,
-): Verdict | null {
+): IntervalRating | null {
   const weather = averageWeather(input.hours, interval);
   if (!weather) return null;
 
@@ -65,10 +68,20 @@ function computeVerdict(
     cloudLow: Math.max(weather.cloudLow, minCloudLow),
     sunAltitudeDeg: sun.geometricAltitudeDeg,
     sunAzimuthDeg: sun.azimuthDeg,
+    durationMs: roundToMinute(interval.endMs) - roundToMinute(interval.startMs),
     units: input.units,
   };
   const rating = scoreConditions(subject, conditions, input.weights);
-  return { ...rating, subject, interval, isUncertain: weather.isInterpolated };
+  return { ...rating, interval, isUncertain: weather.isInterpolated };
+}
+
+function computeVerdict(
+  input: VerdictInput,
+  subject: VerdictSubject,
+  interval: Interval,
+): Verdict | null {
+  const rating = rateInterval(input, subject, interval);
+  return rating && { ...rating, subject };
 }
 
 /** Judges each subject on its own light window. A subject without forecast hours is left out. */

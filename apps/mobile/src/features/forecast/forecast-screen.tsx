@@ -6,6 +6,7 @@ import { useSelectedLocation } from '../../hooks/use-selected-location';
 import { Screen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Text } from '../../ui/text';
+import { RankingSection } from './ranking/ranking-section';
 import { SkySearchSection } from './sky-search-section';
 import { useWindowSelection } from './use-window-selection';
 import { VerdictSection } from './verdict-section';
@@ -14,6 +15,7 @@ import { WindowStepper } from './window-stepper';
 const SECTIONS = [
   { value: 'verdict', label: 'Verdict' },
   { value: 'sky-search', label: 'Sky search' },
+  { value: 'spots', label: 'My spots' },
 ] as const;
 
 /** Shows the section that the route's `section` parameter names. */
@@ -50,6 +52,7 @@ export function ForecastScreen(): ReactElement {
       {section === 'sky-search' && (
         <SkySearchSection location={location} forecastState={forecastState} />
       )}
+      {section === 'spots' && <RankingSection origin={location} />}
     </Screen>
   );
 }

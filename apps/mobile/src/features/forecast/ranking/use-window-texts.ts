@@ -1,0 +1,56 @@
+import { getNightDate } from '@golden-hour/domain/astronomy';
+import type { RatedSubject } from '@golden-hour/domain/forecast';
+import { getDistanceM } from '@golden-hour/domain/geo';
+import {
+  addDays,
+  formatDate,
+  formatIsoDate,
+  formatTimeRange,
+  formatTimeZone,
+} from '@golden-hour/domain/time';
+import { formatDistance } from '@golden-hour/domain/units';
+import { useDeviceTimeZone, useTimeFormat } from '../../../hooks/use-clock';
+import { useSelectedLocation } from '../../../hooks/use-selected-location';
+import { unitsSetting } from '../../../store/schema';
+import { useSetting } from '../../../store/store-hooks';
+import type { SpotWindow } from './use-ranking';
+
+type WindowTexts = {
+  /** "Fri 9 Apr, 19:33 – 20:25" */
+  timeText: string;
+  reasons: string[];
+  /** "12 km away · Less certain" */
+  detailText: string;
+};
+
+/** "Sat night to Sun 11 Apr", which is right before and after midnight. */
+function formatNight(isoDate: string): string {
+  return `${formatIsoDate(isoDate, 'dayName')} night to ${formatIsoDate(addDays(isoDate, 1))}`;
+}
+
+export function useWindowTexts(window: SpotWindow, subject: RatedSubject): WindowTexts {
+  const { location, interval, mainReason, isBehindRidge, isUncertain } = window;
+  const { timeZone } = location;
+  const origin = useSelectedLocation();
+  const deviceTimeZone = useDeviceTimeZone();
+  const timeFormat = useTimeFormat(timeZone);
+  const [units] = useSetting(unitsSetting);
+
+  const isNight = subject === 'milkyWay';
+  const dateText = isNight
+    ? formatNight(getNightDate(interval.startMs, timeZone))
+    : formatDate(interval.startMs, timeZone);
+  const ridgeText = isBehindRidge ? `The ${isNight ? 'core' : 'sun'} stays behind the ridge` : null;
+  const details = [
+    origin.spot?.id === location.spot.id
+      ? 'Selected spot'
+      : `${formatDistance(getDistanceM(origin, location), units)} away`,
+    isUncertain && 'Less certain',
+    timeZone !== deviceTimeZone && formatTimeZone(timeZone, interval.startMs),
+  ];
+  return {
+    timeText: `${dateText}, ${formatTimeRange(interval, timeFormat)}`,
+    reasons: [mainReason, ridgeText].filter((reason) => reason !== null),
+    detailText: details.filter(Boolean).join(' · '),
+  };
+}

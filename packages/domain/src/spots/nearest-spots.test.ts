@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { getDistanceM } from '../geo';
+import { findNearestSpots } from './nearest-spots';
+import { sortSpotsByDistance } from './spot-search';
+
+it('finds the nearest spot across the antimeridian', () => {
+  const spots = [170, -179].map((lon) => ({ lat: -17, lon }));
+
+  expect(findNearestSpots(spots, { lat: -17, lon: 179 }, 1)).toEqual([{ lat: -17, lon: -179 }]);
+});
+
+it('agrees with a full sort by distance', () => {
+  const locations = fc.record({
+    lat: fc.integer({ min: -90, max: 90 }),
+    lon: fc.integer({ min: -180, max: 180 }),
+  });
+  const property = fc.property(fc.array(locations), locations, (spots, origin) => {
+    const listDistances = (nearest) => nearest.map((spot) => getDistanceM(origin, spot));
+
+    expect(listDistances(findNearestSpots(spots, origin, 3))).toEqual(
+      listDistances(sortSpotsByDistance(spots, origin).slice(0, 3)),
+    );
+  });
+
+  fc.assert(property, { seed: 1 });
+});
