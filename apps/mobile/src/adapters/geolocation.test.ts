@@ -39,6 +39,12 @@ it('reports a provider error as unavailable', async () => {
   expect(await nativeGeolocation.requestPosition()).toEqual({ status: 'unavailable' });
 });
 
+it('reports a failed permission request as unavailable', async () => {
+  Location.requestForegroundPermissionsAsync.mockRejectedValue(new Error('kCLErrorDomain error 0'));
+
+  expect(await nativeGeolocation.requestPosition()).toEqual({ status: 'unavailable' });
+});
+
 it('times out after 10 s without a fix', async () => {
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 

@@ -20,15 +20,21 @@ function waitForFix(): Promise<PositionResult> {
   });
 }
 
-async function getPosition({
-  granted,
-}: Location.LocationPermissionResponse): Promise<PositionResult> {
-  // iOS reports a denied permission while location services are off, so this check comes first.
-  if (!(await Location.hasServicesEnabledAsync())) return { status: 'disabled' };
-  return granted ? waitForFix() : { status: 'denied' };
+async function getPosition(
+  getPermission: () => Promise<Location.LocationPermissionResponse>,
+): Promise<PositionResult> {
+  try {
+    const { granted } = await getPermission();
+    // iOS reports a denied permission while location services are off, so this check comes first.
+    if (!(await Location.hasServicesEnabledAsync())) return { status: 'disabled' };
+    return granted ? await waitForFix() : { status: 'denied' };
+  } catch {
+    // iOS rejects the permission request when its location manager fails.
+    return { status: 'unavailable' };
+  }
 }
 
 export const nativeGeolocation: Geolocation = {
-  requestPosition: async () => getPosition(await Location.requestForegroundPermissionsAsync()),
-  getPositionIfPermitted: async () => getPosition(await Location.getForegroundPermissionsAsync()),
+  requestPosition: () => getPosition(Location.requestForegroundPermissionsAsync),
+  getPositionIfPermitted: () => getPosition(Location.getForegroundPermissionsAsync),
 };

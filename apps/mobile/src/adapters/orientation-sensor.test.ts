@@ -1,5 +1,5 @@
 import { computeDeviceOrientation } from '@golden-hour/domain/orientation';
-import { watchHeadingAsync } from 'expo-location';
+import { getForegroundPermissionsAsync, watchHeadingAsync } from 'expo-location';
 import { DeviceMotion } from 'expo-sensors';
 import { Platform } from 'react-native';
 import { nativeOrientationSensor } from './orientation-sensor';
@@ -8,6 +8,10 @@ jest.mock('expo-location');
 jest.mock('expo-sensors', () => ({
   DeviceMotion: { setUpdateInterval: jest.fn(), addListener: jest.fn() },
 }));
+
+beforeEach(() => {
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+});
 
 function emitMotion(measurement) {
   const attitudes = [];
@@ -32,19 +36,24 @@ it.each([
   [3, 'high'],
   [0, 'low'],
   [-1, 'unknown'],
-])('maps heading accuracy %d to %s', (accuracy, expectedLevel) => {
-  const listener = jest.fn();
+])('maps heading accuracy %d to %s', async (accuracy, expectedLevel) => {
   watchHeadingAsync.mockImplementation(async (callback) => callback({ accuracy }));
 
-  nativeOrientationSensor.watchAccuracy(listener);
-
-  expect(listener).toHaveBeenCalledWith(expectedLevel);
+  expect(await new Promise(nativeOrientationSensor.watchAccuracy)).toBe(expectedLevel);
 });
 
 it('reports unknown accuracy without location permission', async () => {
-  watchHeadingAsync.mockRejectedValue(new Error('LOCATION_FOREGROUND permission is required'));
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await new Promise(nativeOrientationSensor.watchAccuracy)).toBe('unknown');
+});
+
+it('starts no heading subscription without location permission', async () => {
+  getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await new Promise(nativeOrientationSensor.watchAccuracy);
+
+  expect(watchHeadingAsync).not.toHaveBeenCalled();
 });
 
 it('removes a heading subscription that starts after unsubscribing', async () => {

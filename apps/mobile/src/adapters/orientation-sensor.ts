@@ -1,4 +1,8 @@
-import { watchHeadingAsync } from 'expo-location';
+import {
+  getForegroundPermissionsAsync,
+  watchHeadingAsync,
+  type LocationSubscription,
+} from 'expo-location';
 import { DeviceMotion, type DeviceMotionMeasurement } from 'expo-sensors';
 import { Platform } from 'react-native';
 import type { CompassAccuracy, OrientationSensor } from '../services/orientation-sensor';
@@ -8,6 +12,16 @@ const UPDATE_INTERVAL_MS = 60;
 const ALPHA_OFFSET_RAD = Platform.OS === 'ios' ? Math.PI / 2 : 0;
 /** Indexed by the accuracy that expo-location reports. */
 const ACCURACY_LEVELS: CompassAccuracy[] = ['low', 'low', 'medium', 'high'];
+
+/** Reports only the accuracy, since the heading itself is unusable on an upright phone. */
+async function subscribeToHeading(
+  listener: (accuracy: CompassAccuracy) => void,
+): Promise<LocationSubscription> {
+  // Without the permission, Android returns a subscription whose removal is an unhandled rejection.
+  const { granted } = await getForegroundPermissionsAsync();
+  if (!granted) throw new Error('watchHeadingAsync requires the location permission');
+  return watchHeadingAsync(({ accuracy }) => listener(ACCURACY_LEVELS[accuracy] ?? 'unknown'));
+}
 
 export const nativeOrientationSensor: OrientationSensor = {
   isAvailable: () => DeviceMotion.isAvailableAsync(),
@@ -27,10 +41,7 @@ export const nativeOrientationSensor: OrientationSensor = {
     return () => subscription.remove();
   },
   watchAccuracy(listener) {
-    // The heading itself is unusable on an upright phone. iOS rejects without location permission.
-    const pendingSubscription = watchHeadingAsync(({ accuracy }) =>
-      listener(ACCURACY_LEVELS[accuracy] ?? 'unknown'),
-    ).catch(() => listener('unknown'));
+    const pendingSubscription = subscribeToHeading(listener).catch(() => listener('unknown'));
     return () => void pendingSubscription.then((subscription) => subscription?.remove());
   },
 };

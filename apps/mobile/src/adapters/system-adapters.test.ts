@@ -1,10 +1,13 @@
+import { notificationAsync, selectionAsync } from 'expo-haptics';
 import { getCalendars } from 'expo-localization';
 import { Alert, AppState, Linking } from 'react-native';
 import { nativeAppLifecycle } from './app-lifecycle';
 import { nativeClock } from './clock';
 import { nativeDialogs } from './dialogs';
 import { nativeExternalLinks } from './external-links';
+import { nativeHaptics } from './haptics';
 
+jest.mock('expo-haptics');
 jest.mock('expo-localization');
 jest.spyOn(Alert, 'alert').mockImplementation();
 
@@ -68,7 +71,30 @@ describe('nativeAppLifecycle', () => {
   });
 });
 
+describe('nativeHaptics', () => {
+  it('plays a tick as selection feedback', () => {
+    nativeHaptics.playTick();
+
+    expect(selectionAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it('plays a success as notification feedback', () => {
+    nativeHaptics.playSuccess();
+
+    expect(notificationAsync).toHaveBeenCalledWith('success');
+  });
+});
+
 describe('nativeExternalLinks', () => {
+  it('shows an alert when the system settings fail to open', async () => {
+    Linking.openSettings.mockRejectedValue(new Error('Could not open the Settings'));
+
+    nativeExternalLinks.openAppSettings();
+    await new Promise(setImmediate);
+
+    expect(Alert.alert).toHaveBeenCalledWith('Settings did not open', expect.any(String));
+  });
+
   it('shows the address when no app can open it', async () => {
     Linking.openURL.mockRejectedValue(new Error('No Activity found'));
 

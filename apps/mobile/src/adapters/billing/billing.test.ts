@@ -114,6 +114,12 @@ describe('requestPurchase', () => {
     expect(await nativeBilling.requestPurchase('yearly')).toBe(expectedOutcome);
   });
 
+  it('listens for a transaction that StoreKit delivered before', async () => {
+    await nativeBilling.requestPurchase('yearly');
+
+    expect(Iap.purchaseUpdatedListener.mock.lastCall[1]).toEqual({ dedupeTransactionIOS: false });
+  });
+
   it('rejects with the message of a store error', async () => {
     Iap.requestPurchase.mockImplementation(async () =>
       emitError({ code: Iap.ErrorCode.NetworkError, message: 'Offline' }),

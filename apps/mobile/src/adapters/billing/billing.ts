@@ -1,7 +1,8 @@
 import type { PaidPlan } from '@golden-hour/domain/entitlement';
 import * as Iap from 'expo-iap';
 import { Platform } from 'react-native';
-import type { Billing, PurchaseOutcome } from '../../services/billing';
+import type { Unsubscribe } from '../../services/app-lifecycle';
+import type { Billing, Purchase, PurchaseOutcome } from '../../services/billing';
 import { fetchOffers, PRODUCT_IDS } from './products';
 import { convertPurchase } from './purchases';
 
@@ -42,13 +43,16 @@ async function openPurchaseSheet(plan: PaidPlan): Promise<unknown> {
   });
 }
 
-const subscribeToPurchases: Billing['subscribeToPurchases'] = (listener) => {
+function subscribeToPurchases(
+  listener: (purchase: Purchase) => void,
+  options?: Iap.PurchaseUpdatedListenerOptions,
+): Unsubscribe {
   const subscription = Iap.purchaseUpdatedListener((storePurchase) => {
     const purchase = convertPurchase(storePurchase);
     if (purchase) listener(purchase);
-  });
+  }, options);
   return () => subscription.remove();
-};
+}
 
 /** The outcome arrives through a listener, and a failure can also reject the request. */
 function requestPurchase(plan: PaidPlan): Promise<PurchaseOutcome> {
@@ -60,12 +64,15 @@ function requestPurchase(plan: PaidPlan): Promise<PurchaseOutcome> {
       else reject(new Error(message));
     }
 
-    const errorSubscription = Iap.purchaseErrorListener(handleError);
-    const unsubscribe = subscribeToPurchases((purchase) => {
+    function handlePurchase(purchase: Purchase): void {
       if (purchase.plan !== plan) return;
       if (purchase.state === 'ended') reject(new Error('The store returned an expired purchase'));
       else resolve(purchase.state === 'pending' ? 'pending' : 'purchased');
-    });
+    }
+
+    const errorSubscription = Iap.purchaseErrorListener(handleError);
+    // StoreKit can answer with a transaction that it delivered before, which is dropped by default.
+    const unsubscribe = subscribeToPurchases(handlePurchase, { dedupeTransactionIOS: false });
     removeListeners = () => {
       errorSubscription.remove();
       unsubscribe();

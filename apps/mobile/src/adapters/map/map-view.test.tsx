@@ -36,6 +36,12 @@ it('centres the camera with the longitude first', () => {
   expect(screen.root.findByType('Camera').props.center).toEqual([-0.12, 51.5]);
 });
 
+it('sets dragPan, which keeps drags from an enclosing scroll view', () => {
+  renderMap();
+
+  expect(screen.root.props.dragPan).toBe(true);
+});
+
 it('draws 10,000 markers from one source', () => {
   renderMap({ markers: Array(10_000).fill(PIER) });
 

@@ -72,6 +72,8 @@ export function NativeMapView({
       attributionPosition={{ bottom: spacing.sm, right: spacing.sm }}
       logo={false}
       tintColor={colors.accentText}
+      // Unless this default is explicit, Android lets a scroll view take vertical drags from the map.
+      dragPan
       touchRotate={false}
       touchPitch={false}
       onPress={handleMapPress}
