@@ -17,19 +17,21 @@ jest.mock('expo-file-system', () => ({
       uri,
       size: mockFiles.get(uri).length,
       bytes: async () => mockFiles.get(uri),
+      base64: async () => '/9j/',
       delete: () => mockFiles.delete(uri),
     };
   },
 }));
 
 const renderAsync = jest.fn();
+const release = jest.fn();
 
 beforeEach(() => {
   mockFiles.set('photo.heic', PHOTO_BYTES);
   mockFiles.set('thumbnail.jpg', encode({ width: 8, height: 4, data: new Uint8Array(128) }).data);
   launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'photo.heic' }] });
-  ImageManipulator.manipulate.mockReturnValue({ resize: () => ({ renderAsync }) });
-  renderAsync.mockResolvedValue({ saveAsync: async () => ({ uri: 'thumbnail.jpg' }) });
+  ImageManipulator.manipulate.mockReturnValue({ resize: () => ({ renderAsync, release }) });
+  renderAsync.mockResolvedValue({ saveAsync: async () => ({ uri: 'thumbnail.jpg' }), release });
 });
 
 it('returns the original bytes with a decoded thumbnail', async () => {
@@ -37,14 +39,20 @@ it('returns the original bytes with a decoded thumbnail', async () => {
 
   expect(photo).toMatchObject({
     bytes: PHOTO_BYTES,
-    thumbnail: { image: { width: 8, height: 4 } },
+    thumbnail: { uri: 'data:image/jpeg;base64,/9j/', image: { width: 8, height: 4 } },
   });
 });
 
-it('deletes the copy that the picker made', async () => {
+it('deletes every file that it created', async () => {
   await nativePhotoLibrary.pickPhoto();
 
-  expect(mockFiles.has('photo.heic')).toBe(false);
+  expect([...mockFiles.keys()]).toEqual([]);
+});
+
+it('releases both native objects', async () => {
+  await nativePhotoLibrary.pickPhoto();
+
+  expect(release).toHaveBeenCalledTimes(2);
 });
 
 it('returns no thumbnail for a file that the device cannot decode', async () => {

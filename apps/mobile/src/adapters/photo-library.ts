@@ -1,21 +1,28 @@
 import { decodeJpeg } from '@golden-hour/domain/image';
-import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
 } from 'expo-image-picker';
 import { MAX_PHOTO_SIZE_MB, type PhotoLibrary, type PickedPhoto } from '../services/photo-library';
+import { consumeFile, saveJpeg } from './image-files';
 
 const THUMBNAIL_WIDTH_PX = 128;
 
+/** Returns a data URI, so that no copy of the photo stays on disk. */
+async function readThumbnail(file: File): Promise<PickedPhoto['thumbnail']> {
+  return {
+    uri: `data:image/jpeg;base64,${await file.base64()}`,
+    image: decodeJpeg(await file.bytes()),
+  };
+}
+
 async function createThumbnail(photoUri: string): Promise<PickedPhoto['thumbnail']> {
   try {
-    const resizedImage = await ImageManipulator.manipulate(photoUri)
-      .resize({ width: THUMBNAIL_WIDTH_PX })
-      .renderAsync();
-    const { uri } = await resizedImage.saveAsync({ format: SaveFormat.JPEG });
-    return { uri, image: decodeJpeg(await new File(uri).bytes()) };
+    const context = ImageManipulator.manipulate(photoUri).resize({ width: THUMBNAIL_WIDTH_PX });
+    const { uri } = await saveJpeg(context);
+    return await consumeFile(uri, readThumbnail);
   } catch {
     // A raw file that the device cannot decode still has usable metadata.
     return null;
@@ -33,16 +40,13 @@ export const nativePhotoLibrary: PhotoLibrary = {
     });
     if (!assets?.[0]) return { status: 'cancelled' };
 
-    const copiedFile = new File(assets[0].uri);
-    try {
+    return consumeFile(assets[0].uri, async (copiedFile) => {
       if (copiedFile.size > MAX_PHOTO_SIZE_MB * 1e6) return { status: 'tooLarge' };
       const photo = {
         bytes: await copiedFile.bytes(),
         thumbnail: await createThumbnail(copiedFile.uri),
       };
       return { status: 'picked', photo };
-    } finally {
-      copiedFile.delete();
-    }
+    });
   },
 };

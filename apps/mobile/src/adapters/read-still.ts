@@ -7,38 +7,13 @@ import {
   type Still,
 } from '@golden-hour/domain/portrait';
 import type { CameraCapturedPicture } from 'expo-camera';
-import { File } from 'expo-file-system';
 import {
   ImageManipulator,
-  SaveFormat,
   type ImageManipulatorContext,
   type ImageResult,
 } from 'expo-image-manipulator';
 import { detectFaces } from './face-detector';
-
-/** Metering averages many pixels, so a higher quality would only slow the decoder. */
-const JPEG_QUALITY = 0.9;
-
-/** Calls `readFile`, then deletes the file whatever the outcome. */
-async function consumeFile<Result>(
-  uri: string,
-  readFile: (file: File) => Promise<Result>,
-): Promise<Result> {
-  const file = new File(uri);
-  try {
-    return await readFile(file);
-  } finally {
-    file.delete();
-  }
-}
-
-/** Releases the native bitmaps at once, since garbage collection can keep them for long. */
-async function saveJpeg(context: ImageManipulatorContext): Promise<ImageResult> {
-  const image = await context.renderAsync().finally(() => context.release());
-  return image
-    .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
-    .finally(() => image.release());
-}
+import { consumeFile, saveJpeg } from './image-files';
 
 async function readPixels(context: ImageManipulatorContext, widthPx: number): Promise<RgbaImage> {
   const { uri } = await saveJpeg(context.resize({ width: widthPx }));
