@@ -17,7 +17,10 @@ const EXPECTED_NATIVE_CONTENT = {
     'NSSupportsLiveActivities',
     'BGTaskSchedulerPermittedIdentifiers',
   ],
-  'ios/GoldenHour/PrivacyInfo.xcprivacy': ['NSPrivacyCollectedDataTypePreciseLocation'],
+  'ios/GoldenHour/PrivacyInfo.xcprivacy': [
+    'NSPrivacyCollectedDataTypePreciseLocation',
+    'NSPrivacyAccessedAPICategoryUserDefaults',
+  ],
   'ios/GoldenHour.xcodeproj/project.pbxproj': [
     'ExpoWidgetsTarget.appex in Embed Foundation Extensions',
     'GoldenHourWatch.app in Embed Watch Content',
@@ -38,13 +41,35 @@ const EXPECTED_NATIVE_CONTENT = {
     'ACCESS_FINE_LOCATION',
     'SCHEDULE_EXACT_ALARM',
     `<receiver android:name=".widget.${HOME_WIDGET_NAME}"`,
+    '@xml/backup_rules',
+    '@xml/data_extraction_rules',
   ],
+  'android/app/src/main/res/xml/backup_rules.xml': ['SQLite/store.db'],
+  'android/app/src/main/res/xml/data_extraction_rules.xml': ['SQLite/store.db'],
+  'android/app/src/main/res/values/strings.xml': ['supportsRTL" translatable="false">false<'],
 };
 
-/** Permissions that a config plugin adds unless it is told not to. */
-const FORBIDDEN_IOS_PERMISSIONS = /(NSMicrophoneUsage|NSLocationAlways|NSReminders)\w*/g;
+/** Permissions and capabilities that config plugins add by default, by file. */
+const FORBIDDEN_NATIVE_CONTENT = {
+  'ios/GoldenHour/Info.plist': [
+    'NSMicrophoneUsage',
+    'NSLocationAlways',
+    'NSReminders',
+    '<string>fetch</string>',
+  ],
+  'ios/GoldenHour/GoldenHour.entitlements': ['aps-environment'],
+};
+
+/** The library that `expo.autolinking` in the app's package.json must exclude, by platform. */
+const EXCLUDED_LIBRARIES = {
+  // It replaces the notification delegate of expo-notifications.
+  ios: 'react-native-notify-kit',
+  // Its Kotlin module does not implement its own spec, so it fails to compile.
+  android: 'react-native-watch-connectivity',
+};
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const autolinkingSchema = z.object({ dependencies: z.record(z.string(), z.unknown()) });
 
 function runExpo(projectDirectory: string, args: string[]): void {
   execFileSync('npx', ['expo', ...args], {
@@ -82,6 +107,15 @@ function exportBundle(projectDirectory: string, platform: string): string[] {
   }
 }
 
+function listLinkedLibraries(platform: string): string[] {
+  const configJson = execFileSync(
+    'npx',
+    ['expo-modules-autolinking', 'react-native-config', '--platform', platform, '--json'],
+    { cwd: APP_DIRECTORY, encoding: 'utf8' },
+  );
+  return Object.keys(autolinkingSchema.parse(JSON.parse(configJson)).dependencies);
+}
+
 function isDevFile(filePath: string): boolean {
   return /(^|\/)dev\//.test(filePath) && !filePath.includes('node_modules');
 }
@@ -107,7 +141,12 @@ for (const [filePath, expectedTexts] of Object.entries(EXPECTED_NATIVE_CONTENT))
   const missingTexts = expectedTexts.filter((text) => !readNativeFile(filePath).includes(text));
   assert(missingTexts.length === 0, `${filePath} lacks ${missingTexts.join(', ')}`);
 }
-const forbiddenKeys = readNativeFile('ios/GoldenHour/Info.plist').match(FORBIDDEN_IOS_PERMISSIONS);
-assert(!forbiddenKeys, `Info.plist contains ${forbiddenKeys?.join(', ')}`);
+for (const [filePath, forbiddenTexts] of Object.entries(FORBIDDEN_NATIVE_CONTENT)) {
+  const foundTexts = forbiddenTexts.filter((text) => readNativeFile(filePath).includes(text));
+  assert(foundTexts.length === 0, `${filePath} contains ${foundTexts.join(', ')}`);
+}
+for (const [platform, library] of Object.entries(EXCLUDED_LIBRARIES)) {
+  assert(!listLinkedLibraries(platform).includes(library), `The ${platform} app links ${library}`);
+}
 
 console.log('The bundles export, and the native projects have the expected content.');
