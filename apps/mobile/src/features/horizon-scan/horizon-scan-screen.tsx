@@ -2,6 +2,7 @@ import { MIN_HORIZON_POINT_COUNT } from '@golden-hour/domain/horizon';
 import Check from 'lucide-react-native/icons/check';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactElement } from 'react';
+import { TerrainHorizonControl } from '../../components/horizon/terrain-horizon-control';
 import { PlanningHeader } from '../../components/planning-header';
 import { SaveToSpotButton } from '../../components/save-to-spot-button';
 import { useConfirmedBack } from '../../hooks/use-discard-confirmation';
@@ -55,13 +56,13 @@ export function HorizonScanScreen(): ReactElement {
   return (
     <Screen title="Horizon Scan" header={<PlanningHeader />}>
       <ScrollContent>
-        {savedProfile || draft.hasChanges ? (
+        {location.horizonPoints.length > 0 || draft.hasChanges ? (
           <ProfilePreview draft={draft} />
         ) : (
           <EmptyState
             glyph={Mountain}
             title="When does the sun really go?"
-            message="Hills and buildings can end the light an hour early. Mark the skyline at three or more points, and the times for this spot follow it."
+            message="Hills and buildings can end the light an hour early. Get the skyline from terrain data, or mark it at three or more points, and the times for this spot follow it."
           />
         )}
         {draft.hasChanges && (
@@ -74,6 +75,7 @@ export function HorizonScanScreen(): ReactElement {
         {savedProfile && !draft.hasChanges && (
           <Notice glyph={Check} message={`Saved. Times at ${location.name} follow this horizon.`} />
         )}
+        <TerrainHorizonControl spot={location.spot} />
         <PointInputs location={location} draft={draft} />
         {savedProfile && (
           <Button

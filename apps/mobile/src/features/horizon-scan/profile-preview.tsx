@@ -28,7 +28,10 @@ export function ProfilePreview({ draft }: { draft: ProfileDraft }): ReactElement
   const horizonPoints = mergeHorizonProfiles(draft.points, terrainProfile?.points ?? []);
   const pointCount = draft.points.length;
   const isComplete = pointCount >= MIN_HORIZON_POINT_COUNT;
-  const events = isComplete ? findCorrectedRiseSetEvents('sun', location, day, horizonPoints) : [];
+  const hasHorizon = isComplete || terrainProfile !== null;
+  const events = hasHorizon ? findCorrectedRiseSetEvents('sun', location, day, horizonPoints) : [];
+  const isTerrainOnly = terrainProfile !== null && pointCount === 0;
+  const sourceText = isTerrainOnly ? 'Terrain' : `${pointCount} points`;
 
   return (
     <Card>
@@ -50,8 +53,8 @@ export function ProfilePreview({ draft }: { draft: ProfileDraft }): ReactElement
       />
       <Row isSpread>
         <Text color="secondaryText">
-          {isComplete
-            ? `${pointCount} points · sun on ${formatIsoDate(isoDate, 'short')}`
+          {isComplete || isTerrainOnly
+            ? `${sourceText} · sun on ${formatIsoDate(isoDate, 'short')}`
             : `${pointCount} of at least ${MIN_HORIZON_POINT_COUNT} points`}
         </Text>
         {draft.hasChanges && <TextButton label="Undo" onPress={draft.undoChange} />}
