@@ -28,6 +28,14 @@ const COLLECTED_DATA = [
   { type: 'ProductInteraction', purpose: 'Analytics' },
 ];
 
+/** Apple's reason codes for the APIs of the libraries that have no privacy manifest. */
+const ACCESSED_APIS = [
+  // expo-widgets shares the timeline through the App Group.
+  { category: 'UserDefaults', reason: '1C8F.1' },
+  // expo-document-picker reads the date of the file that the user chose.
+  { category: 'FileTimestamp', reason: '3B52.1' },
+];
+
 const config: ExpoConfig = {
   name: 'Golden Hour',
   slug: 'golden-hour-planner',
@@ -45,6 +53,10 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: ACCESSED_APIS.map(({ category, reason }) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
       NSPrivacyCollectedDataTypes: COLLECTED_DATA.map(({ type, purpose }) => ({
         NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${type}`,
         NSPrivacyCollectedDataTypePurposes: [`NSPrivacyCollectedDataTypePurpose${purpose}`],
@@ -91,7 +103,10 @@ const config: ExpoConfig = {
     ],
     // Libraries declare these, and the app needs none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.FOREGROUND_SERVICE',
       'android.permission.READ_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
@@ -101,7 +116,13 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    // The first plugin in this list makes the last change to a file.
+    './plugins/without-unused-capabilities',
+    './plugins/with-store-backup',
     ['expo-router', { sitemap: false }],
+    // On a right-to-left phone, Android would mirror the labels of a chart but not its drawing.
+    ['expo-localization', { supportsRTL: false }],
+    'expo-iap',
     '@maplibre/maplibre-react-native',
     'expo-background-task',
     // The watch app and its complication, from targets/.
