@@ -51,6 +51,18 @@ describe('map', () => {
     expect(getLineBearingDeg(label)).toBe(expectedDeg);
   });
 
+  it('lets no scroll view take a tap in the editor to close the keyboard', async () => {
+    await renderApp({ url: '/spots' });
+
+    await pressButton('Save as a spot');
+
+    const scrollViews = screen.root.findAllByType('RCTScrollView');
+    expect(scrollViews.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual([
+      'handled',
+      'handled',
+    ]);
+  });
+
   it('turns the sun line with the slider', async () => {
     await renderApp({ url: '/spots' });
 
@@ -65,7 +77,7 @@ describe('map', () => {
 
     await pressButton('Next day');
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^07:11/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^07:11/ });
   });
 
   it.each([

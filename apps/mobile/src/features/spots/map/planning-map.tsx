@@ -44,7 +44,12 @@ export function PlanningMap(): ReactElement {
   const sunText = `Sun ${formatAltitude(sun.altitudeDeg)} · ${formatBearing(sun.azimuthDeg)}`;
 
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      // Otherwise it takes the first tap in the spot editor to close the keyboard.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       <SpotMap
         center={location}
         pins={[{ lat, lon, color: colors.text }]}
