@@ -67,6 +67,16 @@ describe('recordPurchase', () => {
     expect(purchase.isUnacknowledged).toBe(true);
   });
 
+  it('grants a purchase while a verification gets no response', async () => {
+    services.billing.listPurchases = () => new Promise(() => {});
+    void verifyEntitlement(opened, services);
+
+    void recordPurchase(opened, services, services.billing.addPurchase('yearly'));
+    await new Promise(setImmediate);
+
+    expect(getEntitlement().plan).toBe('yearly');
+  });
+
   it('reports a duplicate delivery once', async () => {
     const purchase = services.billing.addPurchase('yearly');
 

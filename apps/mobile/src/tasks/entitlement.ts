@@ -9,12 +9,8 @@ import type { Services } from '../services/services';
 import type { OpenedStore } from '../store/open-store';
 import { entitlementSetting, reportedPurchaseIdsSetting } from '../store/schema';
 import { trackEvent } from './event-queue';
-import { createSerialQueue } from './serial-queue';
 
 type EntitlementServices = Pick<Services, 'billing' | 'clock' | 'eventSink'>;
-
-/** A verification that began before a purchase must not end after it, or it would revoke it. */
-const runInQueue = createSerialQueue();
 
 /** The first call starts the trial. */
 function getOrCreateEntitlement(store: Store, services: EntitlementServices): Entitlement {
@@ -47,29 +43,38 @@ async function finishAfterSave({ autoSave }: OpenedStore, purchases: Purchase[])
   await Promise.allSettled(purchases.map((purchase) => purchase.finishTransaction()));
 }
 
+function saveOwnedPlans(
+  store: Store,
+  services: EntitlementServices,
+  ownedPlans: Entitlement['plan'][],
+): Entitlement {
+  const nowMs = services.clock.getNowMs();
+  const entitlement = applyOwnedPlans(getOrCreateEntitlement(store, services), ownedPlans, nowMs);
+  entitlementSetting.setValue(store, entitlement);
+  return entitlement;
+}
+
 /** Asks the app store what the user owns. When it is unreachable, the last answer stays. */
-export function verifyEntitlement(
+export async function verifyEntitlement(
   openedStore: OpenedStore,
   services: EntitlementServices,
 ): Promise<'active' | 'inactive' | 'unreachable'> {
   const { store } = openedStore;
-  return runInQueue(store, async () => {
-    const entitlement = getOrCreateEntitlement(store, services);
-    const purchases = await services.billing.listPurchases().catch(() => null);
-    if (!purchases) return 'unreachable';
+  const initialEntitlement = getOrCreateEntitlement(store, services);
+  const purchases = await services.billing.listPurchases().catch(() => null);
+  if (!purchases) return 'unreachable';
 
-    const validPurchases = purchases.filter(({ state }) => state === 'valid');
-    const ownedPlans = validPurchases.map(({ plan }) => plan);
-    entitlementSetting.setValue(
-      store,
-      applyOwnedPlans(entitlement, ownedPlans, services.clock.getNowMs()),
-    );
+  // The response can lack a purchase that was delivered during the request.
+  const latestEntitlement = getOrCreateEntitlement(store, services);
+  const deliveredPlan = latestEntitlement === initialEntitlement ? 'none' : latestEntitlement.plan;
+  const validPurchases = purchases.filter(({ state }) => state === 'valid');
+  const ownedPlans = [deliveredPlan, ...validPurchases.map(({ plan }) => plan)];
+  const { active } = saveOwnedPlans(store, services, ownedPlans);
 
-    const missedPurchases = validPurchases.filter(({ isUnacknowledged }) => isUnacknowledged);
-    missedPurchases.forEach((purchase) => reportPurchaseOnce(store, services, purchase));
-    await finishAfterSave(openedStore, missedPurchases);
-    return ownedPlans.length > 0 ? 'active' : 'inactive';
-  });
+  const unacknowledgedPurchases = validPurchases.filter(({ isUnacknowledged }) => isUnacknowledged);
+  unacknowledgedPurchases.forEach((purchase) => reportPurchaseOnce(store, services, purchase));
+  await finishAfterSave(openedStore, unacknowledgedPurchases);
+  return active ? 'active' : 'inactive';
 }
 
 /** Applies a purchase that the app store delivered. A repeated delivery changes nothing. */
@@ -80,18 +85,12 @@ export async function recordPurchase(
 ): Promise<void> {
   const { store } = openedStore;
   if (purchase.state === 'pending') return;
+
   if (purchase.state === 'ended') {
     await verifyEntitlement(openedStore, services);
   } else {
-    await runInQueue(store, async () => {
-      const entitlement = getOrCreateEntitlement(store, services);
-      const ownedPlans = [entitlement.plan, purchase.plan];
-      entitlementSetting.setValue(
-        store,
-        applyOwnedPlans(entitlement, ownedPlans, services.clock.getNowMs()),
-      );
-      reportPurchaseOnce(store, services, purchase);
-    });
+    saveOwnedPlans(store, services, [getOrCreateEntitlement(store, services).plan, purchase.plan]);
+    reportPurchaseOnce(store, services, purchase);
   }
   await finishAfterSave(openedStore, [purchase]);
 }

@@ -27,6 +27,12 @@ it('sends an event once', async () => {
   expect(services.eventSink.receivedEvents).toMatchObject([{ name: 'trial_started' }]);
 });
 
+it('sends an event once when two flushes overlap', async () => {
+  await Promise.all([trackEvent(store, services, 'trial_started'), flushEvents(store, services)]);
+
+  expect(services.eventSink.receivedEvents).toHaveLength(1);
+});
+
 it('sends a batch that the contract accepts', async () => {
   await trackEvent(store, services, 'purchase_done');
 

@@ -4,10 +4,14 @@ import { getUniqueId, type Store } from 'tinybase';
 import type { Services } from '../services/services';
 import { getOrCreateInstallId } from '../store/install-id';
 import { queuedEventsTable } from '../store/schema';
+import { createSerialQueue } from './serial-queue';
 
 const MAX_EVENT_AGE_MS = DAY_MS;
 
 type EventServices = Pick<Services, 'clock' | 'eventSink'>;
+
+/** Overlapping flushes would send the same events. */
+const runInQueue = createSerialQueue();
 
 function deleteEvents(store: Store, events: AnalyticsEvent[]): void {
   store.transaction(() => events.forEach(({ id }) => queuedEventsTable.deleteRow(store, id)));
@@ -20,11 +24,7 @@ function deleteExpiredEvents(store: Store, nowMs: number): void {
   deleteEvents(store, rows.filter(isExpired));
 }
 
-/** Sends the events of the last 24 hours, and drops older ones. A failed batch stays queued. */
-export async function flushEvents(
-  store: Store,
-  { clock, eventSink }: EventServices,
-): Promise<void> {
+async function sendQueuedEvents(store: Store, { clock, eventSink }: EventServices): Promise<void> {
   deleteExpiredEvents(store, clock.getNowMs());
   const { rows } = queuedEventsTable.getContent(store);
   for (let index = 0; index < rows.length; index += MAX_EVENT_BATCH_SIZE) {
@@ -33,6 +33,11 @@ export async function flushEvents(
     if (result.status !== 'ok') return;
     deleteEvents(store, events);
   }
+}
+
+/** Sends the events of the last 24 hours, and drops older ones. A failed batch stays queued. */
+export function flushEvents(store: Store, services: EventServices): Promise<void> {
+  return runInQueue(store, () => sendQueuedEvents(store, services));
 }
 
 /** Adds an event to the persisted queue, then tries to send the queue. */

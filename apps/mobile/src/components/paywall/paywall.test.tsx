@@ -10,10 +10,6 @@ import { PAYWALL_TEXT, renderAppAfterTrial } from '@golden-hour/dev-mobile/testi
 import { screen } from '@testing-library/react-native';
 import { filterStacksTable, unitsSetting } from '../../store/schema';
 
-const listEventNames = ({ eventSink }) => [
-  ...new Map(eventSink.receivedEvents.map(({ id, name }) => [id, name])).values(),
-];
-
 async function buyYearlyPlan(storeResponse) {
   await pressButton('Start free trial');
   await pressButton(storeResponse);
@@ -101,7 +97,7 @@ describe('Paywall', () => {
   it('sends one paywall_shown for a deep link over the gated Today', async () => {
     const { services } = await renderAppAfterTrial({ url: '/moment' });
 
-    expect(listEventNames(services)).toEqual(['paywall_shown']);
+    expect(services.eventSink.receivedEvents).toMatchObject([{ name: 'paywall_shown' }]);
   });
 
   it('opens the configured terms', async () => {
