@@ -1,32 +1,51 @@
 import type { Direction, GeoLocation } from '../geo';
-import { containsTime, expandInterval, HOUR_MS } from '../time';
-import { findCorrectedRiseSetEvents } from './corrected-rise-set';
+import { containsTime, expandInterval, HOUR_MS, type Interval } from '../time';
+import { findCorrectedRiseSetEvents, type CorrectedRiseSetEvent } from './corrected-rise-set';
 import type { LightWindow } from './light-windows';
-import type { RiseSetEvent } from './rise-set';
+import { findVisibleIntervals, type RiseSetEvent } from './rise-set';
 
 /** A ridge moves a sunrise or a sunset by less than half a day. */
 const MAX_SHIFT_MS = 12 * HOUR_MS;
 
+/** During polar day, the sun can set behind a ridge although it has no flat sunset. */
+function findRidgeOnlySet(
+  events: CorrectedRiseSetEvent[],
+  lightWindow: LightWindow,
+): RiseSetEvent | null {
+  const precedingEvents = events.filter(({ timeMs }) => timeMs < lightWindow.startMs).slice(-1);
+  const windowEvents = events.filter(({ timeMs }) => containsTime(lightWindow, timeMs));
+  const firstSet = [...precedingEvents, ...windowEvents].find(({ type }) => type === 'set');
+  return firstSet?.correction.kind === 'ridgeOnly' ? firstSet : null;
+}
+
 /**
- * Returns the ridge crossing that replaces the flat sunrise or sunset of `lightWindow`, or null
- * when `horizonPoints` do not move it.
+ * Returns the ridge crossing that starts or ends the direct sun of `lightWindow`, or null when
+ * `horizonPoints` cause none.
  */
 export function findDirectSunLimit(
   location: GeoLocation,
   lightWindow: LightWindow,
   horizonPoints: readonly Direction[],
 ): RiseSetEvent | null {
-  if (horizonPoints.length === 0) return null;
-  const events = findCorrectedRiseSetEvents(
-    'sun',
-    location,
-    expandInterval(lightWindow, MAX_SHIFT_MS),
-    horizonPoints,
+  if (horizonPoints.length === 0 || lightWindow.phase !== 'golden') return null;
+  const bounds = expandInterval(lightWindow, MAX_SHIFT_MS);
+  const events = findCorrectedRiseSetEvents('sun', location, bounds, horizonPoints);
+
+  const shiftedEvent = events.find(
+    ({ correction }) =>
+      correction.kind === 'shifted' && containsTime(lightWindow, correction.flatTimeMs),
   );
-  return (
-    events.find(
-      ({ correction }) =>
-        correction.kind === 'shifted' && containsTime(lightWindow, correction.flatTimeMs),
-    ) ?? null
-  );
+  if (shiftedEvent) return shiftedEvent;
+  return lightWindow.period === 'overnight' ? findRidgeOnlySet(events, lightWindow) : null;
+}
+
+/** Whether the sun is up during `interval`, but never above the ridge. */
+export function isSunBehindRidge(
+  location: GeoLocation,
+  interval: Interval,
+  horizonPoints: readonly Direction[],
+): boolean {
+  if (horizonPoints.length === 0) return false;
+  const hasRisen = findVisibleIntervals('sun', location, interval).length > 0;
+  return hasRisen && findVisibleIntervals('sun', location, interval, horizonPoints).length === 0;
 }

@@ -13,6 +13,10 @@ export function expandInterval({ startMs, endMs }: Interval, marginMs: number): 
   return { startMs: startMs - marginMs, endMs: endMs + marginMs };
 }
 
+export function createCenteredInterval(centerMs: number, marginMs: number): Interval {
+  return { startMs: centerMs - marginMs, endMs: centerMs + marginMs };
+}
+
 /** Returns times `stepMs` apart from the start of `interval`, and its end. */
 export function listSampleTimes({ startMs, endMs }: Interval, stepMs: number): number[] {
   const timesMs: number[] = [];

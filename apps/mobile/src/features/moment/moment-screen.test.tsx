@@ -1,4 +1,5 @@
 import { pressButton, renderApp } from '@golden-hour/dev-mobile/testing/render-app';
+import { addSelectedSpot, createRidge } from '@golden-hour/dev-mobile/testing/spots';
 import { screen } from '@testing-library/react-native';
 
 describe('Moment Detail', () => {
@@ -16,6 +17,17 @@ describe('Moment Detail', () => {
     await pressButton('Blue hour, 20:25 – 20:36');
 
     expect(screen.getByText('Cities and buildings')).toBeOnTheScreen();
+  });
+
+  it('says when the sun is behind the ridge', async () => {
+    const horizonPoints = createRidge(15, [240, 270, 300]);
+
+    await renderApp({
+      url: '/moment',
+      arrange: ({ store }) => addSelectedSpot(store, { horizonPoints }),
+    });
+
+    expect(screen.getByText('Behind the ridge, so no direct sun')).toBeOnTheScreen();
   });
 
   it('shows a time chosen in the picker', async () => {

@@ -1,6 +1,13 @@
-import { getBodyPosition } from '@golden-hour/domain/astronomy';
+import { getBodyPosition, isSunBehindRidge } from '@golden-hour/domain/astronomy';
 import { formatAltitude, formatAzimuth, formatCompassName } from '@golden-hour/domain/geo';
-import { formatIsoTime, formatTime, getLocalDate, getLocalTimeMs } from '@golden-hour/domain/time';
+import {
+  createCenteredInterval,
+  formatIsoTime,
+  formatTime,
+  getLocalDate,
+  getLocalTimeMs,
+  SECOND_MS,
+} from '@golden-hour/domain/time';
 import { useState, type ReactElement } from 'react';
 import { CompassCard } from '../../components/compass-card';
 import { useTimeFormat } from '../../hooks/use-clock';
@@ -25,6 +32,7 @@ export function SunDirectionCard({
   const timeFormat = useTimeFormat(timeZone);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { azimuthDeg, altitudeDeg } = getBodyPosition('sun', location, timeMs);
+  const moment = createCenteredInterval(timeMs, SECOND_MS);
 
   function confirmTime(isoTime: string): void {
     setIsPickerOpen(false);
@@ -38,6 +46,9 @@ export function SunDirectionCard({
         Sun {formatAltitude(altitudeDeg, 0)}, in the {formatCompassName(azimuthDeg)} (
         {formatAzimuth(azimuthDeg)})
       </Text>
+      {isSunBehindRidge(location, moment, location.horizonPoints) && (
+        <Text>Behind the ridge, so no direct sun</Text>
+      )}
       <TextButton label="Change time" onPress={() => setIsPickerOpen(true)} />
 
       {isPickerOpen && (

@@ -1,4 +1,8 @@
-import { findDirectSunLimit, findNextLightWindow } from '@golden-hour/domain/astronomy';
+import {
+  findDirectSunLimit,
+  findNextLightWindow,
+  isSunBehindRidge,
+} from '@golden-hour/domain/astronomy';
 import { getMidpointMs } from '@golden-hour/domain/time';
 import { useMemo, type ReactElement } from 'react';
 import { VerdictChips } from '../../components/forecast/verdict-chips';
@@ -14,13 +18,16 @@ type LightWindowCardProps = { location: PlanningLocation; focusMs: number; isLiv
 export function LightWindowCard({ location, focusMs, isLive }: LightWindowCardProps): ReactElement {
   const timeFormat = useTimeFormat(location.timeZone);
   const lightWindow = useMemo(() => findNextLightWindow(location, focusMs), [location, focusMs]);
-  const directSunLimit = useMemo(
-    () => findDirectSunLimit(location, lightWindow, location.horizonPoints),
+  const ridgeEffect = useMemo(
+    () => ({
+      directSunLimit: findDirectSunLimit(location, lightWindow, location.horizonPoints),
+      isBehindRidge: isSunBehindRidge(location, lightWindow, location.horizonPoints),
+    }),
     [location, lightWindow],
   );
   const summary = summarizeLightWindow({
+    ...ridgeEffect,
     lightWindow,
-    directSunLimit,
     focusMs,
     isLive,
     timeFormat,

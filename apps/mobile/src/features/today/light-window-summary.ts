@@ -18,6 +18,8 @@ import {
 type SummaryInput = {
   lightWindow: LightWindow;
   directSunLimit: RiseSetEvent | null;
+  /** The ridge hides the sun for the whole window. */
+  isBehindRidge: boolean;
   focusMs: number;
   /** `focusMs` is the present, so the headline counts down. */
   isLive: boolean;
@@ -54,8 +56,11 @@ function formatDetail({ lightWindow, focusMs, isLive, timeFormat }: SummaryInput
 
 /** Returns the text of the light window card. */
 export function summarizeLightWindow(input: SummaryInput): Heading & { lines: string[] } {
-  const { lightWindow, directSunLimit, focusMs, isLive, timeFormat } = input;
-  if (!directSunLimit) return { ...buildHeading(input), lines: [formatDetail(input)] };
+  const { lightWindow, directSunLimit, isBehindRidge, focusMs, isLive, timeFormat } = input;
+  if (!directSunLimit) {
+    const ridgeLines = isBehindRidge ? ['The sun stays behind the ridge'] : [];
+    return { ...buildHeading(input), lines: [formatDetail(input), ...ridgeLines] };
+  }
 
   const { type, timeMs } = directSunLimit;
   const limitLabel = type === 'set' ? 'Direct sun ends at' : 'Direct sun starts at';

@@ -48,6 +48,29 @@ describe('light window card', () => {
 
     expect(screen.getByRole('button', { name: /^Direct sun ends at, 19:2\d/ })).toBeOnTheScreen();
   });
+
+  it('leads with the end of direct sun behind a ridge during polar day', async () => {
+    const horizonPoints = createRidge(15, [270, 330, 30, 90]);
+    const reine = { lat: 67.93, lon: 13.09, timeZone: 'Europe/Oslo', horizonPoints };
+
+    await renderApp({
+      now: '2027-06-21T12:00:00Z',
+      arrange: ({ store }) => addSelectedSpot(store, reine),
+    });
+
+    expect(screen.getByRole('button', { name: /^Direct sun ends at, 20:2\d/ })).toBeOnTheScreen();
+  });
+
+  it('says when the sun never clears the ridge', async () => {
+    const horizonPoints = createRidge(20, [100, 150, 210, 260]);
+
+    await renderApp({
+      now: '2027-12-21T12:00:00Z',
+      arrange: ({ store }) => addSelectedSpot(store, { horizonPoints }),
+    });
+
+    expect(screen.getByText('The sun stays behind the ridge')).toBeOnTheScreen();
+  });
 });
 
 describe('timeline', () => {
