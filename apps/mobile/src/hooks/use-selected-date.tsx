@@ -3,7 +3,7 @@ import {
   createContext,
   use,
   useMemo,
-  useState,
+  useReducer,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -13,19 +13,39 @@ import { useNowMs } from './use-clock';
 export type DateSelection =
   { kind: 'now' } | { kind: 'date'; isoDate: string } | { kind: 'time'; timeMs: number };
 
-type DateSelectionState = [DateSelection, (selection: DateSelection) => void];
+type DateState = { selection: DateSelection; searchIsoDate: string | null };
+type SetDateSelection = (selection: DateSelection) => void;
 
-const DateSelectionContext = createContext<DateSelectionState | null>(null);
+const DateStateContext = createContext<[DateState, SetDateSelection] | null>(null);
 
-export function DateSelectionProvider({ children }: PropsWithChildren): ReactElement {
-  const state = useState<DateSelection>({ kind: 'now' });
-  return <DateSelectionContext value={state}>{children}</DateSelectionContext>;
+function applySelection({ searchIsoDate }: DateState, selection: DateSelection): DateState {
+  if (selection.kind === 'time') return { selection, searchIsoDate };
+  return { selection, searchIsoDate: selection.kind === 'date' ? selection.isoDate : null };
 }
 
-export function useDateSelection(): DateSelectionState {
-  const state = use(DateSelectionContext);
-  if (!state) throw new Error('useDateSelection requires a DateSelectionProvider');
-  return state;
+export function DateSelectionProvider({ children }: PropsWithChildren): ReactElement {
+  const context = useReducer(applySelection, { selection: { kind: 'now' }, searchIsoDate: null });
+  return <DateStateContext value={context}>{children}</DateStateContext>;
+}
+
+function useDateState(): [DateState, SetDateSelection] {
+  const context = use(DateStateContext);
+  if (!context) throw new Error('useDateState requires a DateSelectionProvider');
+  return context;
+}
+
+export function useDateSelection(): [DateSelection, SetDateSelection] {
+  const [{ selection }, setSelection] = useDateState();
+  return [selection, setSelection];
+}
+
+/**
+ * Returns the last whole date that was selected, or null for the present. A `time` selection does
+ * not change it, because opening a search result would otherwise drop the earlier results.
+ */
+export function useSearchIsoDate(): string | null {
+  const [{ searchIsoDate }] = useDateState();
+  return searchIsoDate;
 }
 
 export type SelectedDate = {

@@ -1,6 +1,13 @@
 /** The outcome of parsing typed text. `message` is shown to the user at the field. */
 export type ParseResult<Value> = { ok: true; value: Value } | { ok: false; message: string };
 
+/** Returns a parser that accepts blank text as null, and passes other text to `parseText`. */
+export function createOptionalParser<Value>(
+  parseText: (text: string) => ParseResult<Value>,
+): (text: string) => ParseResult<Value | null> {
+  return (text) => (text.trim() === '' ? { ok: true, value: null } : parseText(text));
+}
+
 /** Replaces the typographic variants that keyboards and pasted text contain with ASCII. */
 export function normalizeTypedText(text: string): string {
   return text

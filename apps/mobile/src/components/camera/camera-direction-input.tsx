@@ -32,7 +32,7 @@ const ACCURACY_TEXTS: Record<OrientationReading['accuracy'], string> = {
 type CameraDirectionInputProps = {
   location: GeoLocation;
   submitLabel: string;
-  onSubmit: (direction: Direction) => void;
+  onSubmit: (direction: Direction & { source: 'camera' | 'manual' }) => void;
 };
 
 function DirectionControls({
@@ -47,7 +47,7 @@ function DirectionControls({
 
   function submitDirection(): void {
     haptics.playTick();
-    onSubmit(cameraDirection);
+    onSubmit({ ...cameraDirection, source: 'camera' });
   }
 
   if (isCalibrating)
@@ -94,7 +94,10 @@ export function CameraDirectionInput(props: CameraDirectionInputProps): ReactEle
           message="Aiming needs the camera and the compass. You can type the direction instead."
           action={permission === 'denied' ? settingsAction : undefined}
         />
-        <DirectionForm submitLabel={props.submitLabel} onSubmit={props.onSubmit} />
+        <DirectionForm
+          submitLabel={props.submitLabel}
+          onSubmit={(direction) => props.onSubmit({ ...direction, source: 'manual' })}
+        />
       </>
     );
   }

@@ -1,6 +1,7 @@
 import { formatCoordinates, normalizeAzimuthDeg, type GeoLocation } from '@golden-hour/domain/geo';
 import {
   AZIMUTH_RULES,
+  createOptionalParser,
   parseCoordinates,
   parseDecimal,
   type ParseResult,
@@ -42,12 +43,6 @@ function useRoundedField<Value>(
   );
 }
 
-function allowBlank(
-  parseText: (text: string) => ParseResult<number>,
-): (text: string) => ParseResult<number | null> {
-  return (text) => (text.trim() === '' ? { ok: true, value: null } : parseText(text));
-}
-
 export function formatFacingInput(azimuthDeg: number): string {
   return String(normalizeAzimuthDeg(Math.round(azimuthDeg)));
 }
@@ -70,12 +65,12 @@ export function useSpotForm(fields: SpotFields, units: Units): SpotForm {
   const facing = useRoundedField(
     initialFields.facingAzimuthDeg,
     formatFacingInput,
-    allowBlank((text) => parseDecimal(text, AZIMUTH_RULES)),
+    createOptionalParser((text) => parseDecimal(text, AZIMUTH_RULES)),
   );
   const elevation = useRoundedField(
     initialFields.elevationM,
     (elevationM) => formatLengthInput(elevationM, units),
-    allowBlank((text) => parseLength(text, units, ELEVATION_RANGE)),
+    createOptionalParser((text) => parseLength(text, units, ELEVATION_RANGE)),
   );
   const [typedTimeZone, setTimeZoneText] = useState<string | null>(null);
 

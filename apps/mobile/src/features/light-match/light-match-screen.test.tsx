@@ -69,6 +69,15 @@ it('explains a damaged file', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/damaged/);
 });
 
+it('names the cause when the picker cannot deliver the photo', async () => {
+  const { services } = await renderApp({ url: '/tools/light-match' });
+  jest.spyOn(services.photoLibrary, 'pickPhoto').mockRejectedValue(new Error('iCloud is offline'));
+
+  await pressButton('Choose a photo');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/iCloud is offline/);
+});
+
 it('saves the light as a target', async () => {
   const { store } = await pickPhoto('Sunset in the Algarve', {
     arrange: (app) => addSelectedSpot(app.store),

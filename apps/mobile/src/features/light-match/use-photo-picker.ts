@@ -1,6 +1,10 @@
 import { estimateWarmthK, readPhotoMetadata, type PhotoMetadata } from '@golden-hour/domain/photo';
 import { useState } from 'react';
-import { MAX_PHOTO_SIZE_MB, type PickedPhoto } from '../../services/photo-library';
+import {
+  MAX_PHOTO_SIZE_MB,
+  type PhotoPickResult,
+  type PickedPhoto,
+} from '../../services/photo-library';
 import { useServices } from '../../services/services';
 
 const UNREADABLE_MESSAGE =
@@ -29,14 +33,22 @@ export function usePhotoPicker(onAnalyzed: (photo: AnalyzedPhoto) => void): Phot
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
+  function handleResult(result: PhotoPickResult): void {
+    setErrorMessage(result.status === 'tooLarge' ? TOO_LARGE_MESSAGE : null);
+    if (result.status !== 'picked') return;
+    try {
+      onAnalyzed(analyzePhoto(result.photo));
+    } catch {
+      setErrorMessage(UNREADABLE_MESSAGE);
+    }
+  }
+
   async function pickPhoto(): Promise<void> {
     setIsBusy(true);
     try {
-      const result = await photoLibrary.pickPhoto();
-      if (result.status === 'picked') onAnalyzed(analyzePhoto(result.photo));
-      setErrorMessage(result.status === 'tooLarge' ? TOO_LARGE_MESSAGE : null);
-    } catch {
-      setErrorMessage(UNREADABLE_MESSAGE);
+      handleResult(await photoLibrary.pickPhoto());
+    } catch (error) {
+      setErrorMessage(`The photo did not open. ${String(error)}`);
     }
     setIsBusy(false);
   }

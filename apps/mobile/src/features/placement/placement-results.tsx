@@ -1,8 +1,8 @@
 import { BODY_NAMES, findAlignments, type CelestialBody } from '@golden-hour/domain/astronomy';
-import { formatAltitude, formatBearing } from '@golden-hour/domain/geo';
+import { formatAltitude, formatBearing, type GeoLocation } from '@golden-hour/domain/geo';
 import { DAY_MS, formatDate, formatTime } from '@golden-hour/domain/time';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { AlignmentRow } from '../../components/light-targets/alignment-row';
 import { SaveTargetButton } from '../../components/light-targets/save-target-button';
 import { useTimeFormat } from '../../hooks/use-clock';
@@ -16,19 +16,26 @@ import { Notice } from '../../ui/notice';
 import { VirtualList } from '../../ui/virtual-list';
 import { formatSky } from './format-sky';
 import { MissSummary } from './miss-summary';
+import { MovedOriginNotice } from './moved-origin-notice';
 import { SearchOptionControls } from './search-option-controls';
-import { DEFAULT_SEARCH_OPTIONS, getSkyPhase, passesMoonFilters } from './search-options';
+import { getSkyPhase, passesMoonFilters, type SearchOptions } from './search-options';
 import type { TargetDirection } from './target-inputs';
 
 type PlacementResultsProps = {
   body: CelestialBody;
   target: TargetDirection;
+  origin: GeoLocation | null;
+  options: SearchOptions;
+  onChangeOptions: (options: SearchOptions) => void;
   onChangeTarget: () => void;
 };
 
 export function PlacementResults({
   body,
   target,
+  origin,
+  options,
+  onChangeOptions,
   onChangeTarget,
 }: PlacementResultsProps): ReactElement {
   const location = useSelectedLocation();
@@ -36,7 +43,6 @@ export function PlacementResults({
   const timeFormat = useTimeFormat(timeZone);
   const startMs = useSearchStartMs(timeZone);
   const showOnToday = useShowOnToday();
-  const [options, setOptions] = useState(DEFAULT_SEARCH_OPTIONS);
   const { spanDays, toleranceDeg } = options;
 
   const query = useMemo(() => {
@@ -57,6 +63,9 @@ export function PlacementResults({
 
   const header = (
     <>
+      {origin && target.source !== 'manual' && (
+        <MovedOriginNotice origin={origin} onChangeTarget={onChangeTarget} />
+      )}
       {alignments.length === 0 && <MissSummary query={query} timeFormat={timeFormat} />}
       {alignments.length > 0 && !nextMatch && (
         <Notice
@@ -80,7 +89,7 @@ export function PlacementResults({
           value={`${formatBearing(target.azimuthDeg)}, ${formatAltitude(target.altitudeDeg)}`}
           onPress={onChangeTarget}
         />
-        <SearchOptionControls body={body} options={options} onChange={setOptions} />
+        <SearchOptionControls body={body} options={options} onChange={onChangeOptions} />
       </ListSection>
       <SaveTargetButton target={{ ...target, body, warmthK: null, facingOffsetDeg: null }} />
       {nextMatch && <SectionTitle>{`Matches (${matches.length})`}</SectionTitle>}

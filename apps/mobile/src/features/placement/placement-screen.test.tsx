@@ -8,7 +8,8 @@ import {
 } from '@golden-hour/dev-mobile/testing/render-app';
 import { addSelectedSpot } from '@golden-hour/dev-mobile/testing/spots';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { lightTargetsTable, spotsTable } from '../../store/schema';
+import { createManualSelection } from '../../store/planning-location';
+import { lastLocationSetting, lightTargetsTable, spotsTable } from '../../store/schema';
 
 const url = '/tools/placement';
 const selectSpot = ({ store }) => addSelectedSpot(store);
@@ -36,6 +37,38 @@ describe('results', () => {
     expect(screen.getByRole('adjustable', { name: 'Time of day' })).toHaveAccessibilityValue({
       text: /^18:51/,
     });
+  });
+
+  it('keeps the earlier matches after a later one was opened', async () => {
+    await renderApp({ url, now: '2027-04-09T08:00:00Z' });
+    await typeTarget('268.5', '14.3');
+
+    await pressButton(/^Sat 10 Apr 2027/);
+    await pressButton('Tools tab');
+
+    expect(screen.getByText('Next on Fri 9 Apr 2027')).toBeOnTheScreen();
+  });
+
+  it('drops a match that passed while the app was in the background', async () => {
+    const { services } = await renderApp({ url, now: '2027-04-09T08:00:00Z' });
+    await typeTarget('268.5', '14.3');
+
+    await returnFromBackground(services, () => services.clock.setTime('2027-04-09T20:00:00Z'));
+
+    expect(screen.getByText('Next on Sat 10 Apr 2027')).toBeOnTheScreen();
+  });
+
+  it('keeps the search options for a changed target', async () => {
+    await renderApp({ url });
+    await typeTarget('250', '4');
+    await pressButton(/Search options/);
+    await selectOption('2 years');
+    await pressButton('Show matches');
+
+    await pressButton(/Your point/);
+    await typeTarget('255', '4');
+
+    expect(screen.getByRole('button', { name: /^Search options, 2 years/ })).toBeOnTheScreen();
   });
 
   it('filters moon matches by phase', async () => {
@@ -116,6 +149,28 @@ describe('camera', () => {
     await pressButton('Find the dates');
 
     expect(screen.getByRole('button', { name: 'Your point, 250° W, 4.0° high' })).toBeOnTheScreen();
+  });
+
+  it('warns when the direction was measured at another location', async () => {
+    const { store } = await openCamera();
+    await pressButton('Find the dates');
+
+    await runAction(() =>
+      lastLocationSetting.setValue(store, createManualSelection({ lat: 38.79, lon: -9.49 })),
+    );
+
+    expect(screen.getByText('You chose this point 1.3 km from here')).toBeOnTheScreen();
+  });
+
+  it('saves a direction that was typed without camera access as typed', async () => {
+    const { store } = await openCamera({ denied: 'camera', arrange: selectSpot });
+    await typeText('Direction (°)', '250');
+    await typeText('Height (°)', '4');
+    await pressButton('Find the dates');
+
+    await pressButton('Save with this spot');
+
+    expect(lightTargetsTable.getContent(store).rows).toMatchObject([{ source: 'manual' }]);
   });
 
   it('warns about a poor compass', async () => {

@@ -1,32 +1,46 @@
 import type { CelestialBody } from '@golden-hour/domain/astronomy';
+import type { GeoLocation } from '@golden-hour/domain/geo';
 import { router, useLocalSearchParams } from 'expo-router';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState, type ReactElement } from 'react';
 import { SavedTargetList } from '../../components/light-targets/saved-target-list';
 import { PlanningHeader } from '../../components/planning-header';
-import { lightTargetsTable } from '../../store/schema';
+import { useSelectedLocation } from '../../hooks/use-selected-location';
+import { lightTargetsTable, spotsTable } from '../../store/schema';
 import { useRow } from '../../store/store-hooks';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
 import { BodySelector } from './body-selector';
 import { PlacementResults } from './placement-results';
+import { DEFAULT_SEARCH_OPTIONS } from './search-options';
 import { TargetInputs, type TargetDirection } from './target-inputs';
 
-type Search = { body: CelestialBody; target?: TargetDirection; isEditing: boolean };
+type Search = {
+  body: CelestialBody;
+  target?: TargetDirection;
+  /** The location that was selected when the user entered `target`. */
+  origin: GeoLocation | null;
+  isEditing: boolean;
+};
+
+const INITIAL_SEARCH: Search = { body: 'sun', origin: null, isEditing: true };
 
 /** Shows the saved target that the route's `targetId` names, until the user changes the search. */
 export function PlacementScreen(): ReactElement {
   const { targetId } = useLocalSearchParams<{ targetId?: string }>();
   const savedTarget = useRow(lightTargetsTable, targetId ?? null);
-  const [ownSearch, setOwnSearch] = useState<Search>({ body: 'sun', isEditing: true });
+  const savedSpot = useRow(spotsTable, savedTarget?.spotId ?? null);
+  const location = useSelectedLocation();
+  const [options, setOptions] = useState(DEFAULT_SEARCH_OPTIONS);
+  const [unsavedSearch, setUnsavedSearch] = useState(INITIAL_SEARCH);
   const search = savedTarget
-    ? { body: savedTarget.body, target: savedTarget, isEditing: false }
-    : ownSearch;
-  const { body, target, isEditing } = search;
+    ? { body: savedTarget.body, target: savedTarget, origin: savedSpot, isEditing: false }
+    : unsavedSearch;
+  const { body, target, origin, isEditing } = search;
 
   function changeSearch(changes: Partial<Search>): void {
-    setOwnSearch({ ...search, ...changes });
+    setUnsavedSearch({ ...search, ...changes });
     router.setParams({ targetId: undefined });
   }
 
@@ -42,6 +56,9 @@ export function PlacementScreen(): ReactElement {
         <PlacementResults
           body={body}
           target={target}
+          origin={origin}
+          options={options}
+          onChangeOptions={setOptions}
           onChangeTarget={() => changeSearch({ isEditing: true })}
         />
       ) : (
@@ -53,7 +70,9 @@ export function PlacementScreen(): ReactElement {
           />
           <TargetInputs
             previousDirection={target}
-            onSubmit={(chosenTarget) => changeSearch({ target: chosenTarget, isEditing: false })}
+            onSubmit={(chosenTarget) =>
+              changeSearch({ target: chosenTarget, origin: location, isEditing: false })
+            }
           />
           <SavedTargetList />
         </ScrollContent>

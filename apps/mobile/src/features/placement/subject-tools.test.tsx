@@ -1,11 +1,16 @@
+import { getMapProps } from '@golden-hour/dev-mobile/testing/map';
 import {
   advanceTime,
   pressButton,
   renderApp,
+  runAction,
   typeText,
 } from '@golden-hour/dev-mobile/testing/render-app';
+import { addSelectedSpot } from '@golden-hour/dev-mobile/testing/spots';
 import { screen } from '@testing-library/react-native';
-import { spotsTable } from '../../store/schema';
+import { spotsTable, subjectSetting } from '../../store/schema';
+
+const TERRAIN_AT_100_M = { status: 'ok', data: { elevationM: 100 } };
 
 /** A 40 m lighthouse, 2 km west of the default location. */
 async function typeLighthouse() {
@@ -40,6 +45,16 @@ describe('subject on the map', () => {
     expect(screen.getByRole('button', { name: 'Your point, 270° W, 3.9° high' })).toBeOnTheScreen();
   });
 
+  it('asks before it discards a typed elevation of the observer', async () => {
+    await renderApp({ url: '/tools/placement' });
+    await pressButton(/Pick a subject/);
+    await typeText('Ground elevation where you stand (m)', '12');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('refuses a subject that has no sky behind it', async () => {
     await openSubjectSheet();
     await typeText('Ground elevation at the subject (m)', '0');
@@ -68,6 +83,49 @@ describe('Where to Stand', () => {
     await showViewpoint();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('opens the map at the selected location when the last subject is out of range', async () => {
+    const subject = { lat: 67.93, lon: 13.09, heightM: 40, groundElevationM: 0 };
+
+    await renderApp({
+      url: '/tools/viewpoint',
+      arrange: ({ store }) => subjectSetting.setValue(store, subject),
+    });
+
+    expect(getMapProps().center).toEqual({ lat: 38.7804, lon: -9.4989 });
+  });
+
+  it('moves the map from the subject to a newly selected location', async () => {
+    const { store } = await renderApp({ url: '/tools/viewpoint' });
+    await typeLighthouse();
+
+    await runAction(() => addSelectedSpot(store));
+
+    expect(getMapProps().center).toEqual({ lat: 51.5, lon: -0.12 });
+  });
+
+  it('ignores a terrain response for a previous distance', async () => {
+    const { services } = await showViewpoint();
+    const slowResponse = new Promise((resolve) => setTimeout(resolve, 5000, TERRAIN_AT_100_M));
+    jest.spyOn(services.terrainSource, 'fetchHorizon').mockReturnValueOnce(slowResponse);
+    await pressButton('Use the terrain there');
+    await pressButton('Change');
+    await typeText('Your distance (m)', '3000');
+    await pressButton('Show where to stand');
+
+    await advanceTime(5000);
+
+    expect(screen.getByText(/^Stand 3.0 km/)).toBeOnTheScreen();
+  });
+
+  it('applies the terrain elevation of the position', async () => {
+    const { services } = await showViewpoint();
+    jest.spyOn(services.terrainSource, 'fetchHorizon').mockResolvedValue(TERRAIN_AT_100_M);
+
+    await pressButton('Use the terrain there');
+
+    expect(screen.getByText('Assumes that you stand at an elevation of 100 m')).toBeOnTheScreen();
   });
 
   it('saves the position as a spot that faces the subject', async () => {

@@ -73,7 +73,7 @@ export function TargetInputs({ previousDirection, onSubmit }: TargetInputsProps)
             <CameraDirectionInput
               location={location}
               submitLabel={SUBMIT_LABEL}
-              onSubmit={(direction) => onSubmit({ ...direction, source: 'camera' })}
+              onSubmit={onSubmit}
             />
           </ScrollContent>
         </Sheet>

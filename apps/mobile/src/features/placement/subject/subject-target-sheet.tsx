@@ -35,8 +35,9 @@ export function SubjectTargetSheet({
   const location = useSelectedLocation();
   const [units] = useSetting(unitsSetting);
   const form = useSubjectForm();
-  const ownGround = useElevationField(location, location.spot?.elevationM ?? null);
+  const observerGround = useElevationField(location, location.spot?.elevationM ?? null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const requestClose = useConfirmedClose(form.hasChanges || observerGround.isEdited, onClose);
 
   function findGeometryError(subject: Subject, groundElevationM: number): string | null {
     const { minM, maxM } = SUBJECT_DISTANCE_RANGE;
@@ -51,21 +52,22 @@ export function SubjectTargetSheet({
   }
 
   function submitForm(): void {
-    ownGround.showError();
+    observerGround.showError();
     const subject = form.saveSubject();
-    if (!subject || !ownGround.result.ok) return;
-    const message = findGeometryError(subject, ownGround.result.value);
+    if (!subject || !observerGround.result.ok) return;
+    const message = findGeometryError(subject, observerGround.result.value);
     setErrorMessage(message);
-    if (message === null) onSubmit(getSubjectDirection(subject, location, ownGround.result.value));
+    if (message === null)
+      onSubmit(getSubjectDirection(subject, location, observerGround.result.value));
   }
 
   return (
-    <Sheet title="Pick the subject" onClose={useConfirmedClose(form.hasChanges, onClose)}>
+    <Sheet title="Pick the subject" onClose={requestClose}>
       <ScrollContent>
         <SubjectFields form={form} />
         <NumberField
           label={`Ground elevation where you stand (${getLengthSymbol(units)})`}
-          {...ownGround.inputProps}
+          {...observerGround.inputProps}
         />
         {errorMessage !== null && <Notice isError message={errorMessage} />}
         <Button label={submitLabel} onPress={submitForm} />

@@ -1,7 +1,13 @@
-import type { GeoLocation } from '@golden-hour/domain/geo';
+import { getDistanceM, type GeoLocation } from '@golden-hour/domain/geo';
 import { parseCoordinates } from '@golden-hour/domain/input';
 import { formatLengthInput, parseLength } from '@golden-hour/domain/units';
-import { SUBJECT_HEIGHT_RANGE, type Subject } from '@golden-hour/domain/viewpoints';
+import {
+  SUBJECT_DISTANCE_RANGE,
+  SUBJECT_HEIGHT_RANGE,
+  type Subject,
+} from '@golden-hour/domain/viewpoints';
+import { useState } from 'react';
+import { useSelectedLocation } from '../../../hooks/use-selected-location';
 import { subjectSetting, unitsSetting } from '../../../store/schema';
 import { useSetting } from '../../../store/store-hooks';
 import { useParsedField, type ParsedField } from '../../../ui/use-parsed-field';
@@ -12,26 +18,35 @@ export type SubjectForm = {
   height: ParsedField<number>;
   ground: ElevationField;
   hasChanges: boolean;
-  placePin: (location: GeoLocation) => void;
+  setLocation: (location: GeoLocation) => void;
   /** Stores the subject for both tools and returns it, or shows the errors and returns null. */
   saveSubject: () => Subject | null;
 };
 
-function formatPin({ lat, lon }: GeoLocation): string {
+function formatCoordinatesInput({ lat, lon }: GeoLocation): string {
   return `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 }
 
-export function useSubjectForm(): SubjectForm {
+/** Starts with `editedSubject`, or else with the last subject if it is in range of the location. */
+export function useSubjectForm(editedSubject?: Subject): SubjectForm {
+  const selectedLocation = useSelectedLocation();
   const [units] = useSetting(unitsSetting);
   const [lastSubject, setLastSubject] = useSetting(subjectSetting);
-  const coordinates = useParsedField(lastSubject ? formatPin(lastSubject) : '', parseCoordinates);
+  const isLastSubjectInRange =
+    lastSubject && getDistanceM(selectedLocation, lastSubject) <= SUBJECT_DISTANCE_RANGE.maxM;
+  const [initialSubject] = useState(editedSubject ?? (isLastSubjectInRange ? lastSubject : null));
+
+  const coordinates = useParsedField(
+    initialSubject ? formatCoordinatesInput(initialSubject) : '',
+    parseCoordinates,
+  );
   const height = useParsedField(
-    lastSubject ? formatLengthInput(lastSubject.heightM, units) : '',
+    initialSubject ? formatLengthInput(initialSubject.heightM, units) : '',
     (text) => parseLength(text, units, SUBJECT_HEIGHT_RANGE),
   );
   const ground = useElevationField(
     coordinates.result.ok ? coordinates.result.value : null,
-    lastSubject && !coordinates.isEdited ? lastSubject.groundElevationM : null,
+    initialSubject && !coordinates.isEdited ? initialSubject.groundElevationM : null,
   );
   const fields = [coordinates, height, ground];
 
@@ -40,7 +55,7 @@ export function useSubjectForm(): SubjectForm {
     height,
     ground,
     hasChanges: fields.some(({ isEdited }) => isEdited),
-    placePin: (location) => coordinates.setText(formatPin(location)),
+    setLocation: (location) => coordinates.setText(formatCoordinatesInput(location)),
     saveSubject() {
       fields.forEach((field) => field.showError());
       if (!coordinates.result.ok || !height.result.ok || !ground.result.ok) return null;

@@ -1,3 +1,4 @@
+import { createOptionalParser } from '@golden-hour/domain/input';
 import { ELEVATION_RANGE } from '@golden-hour/domain/spots';
 import { formatLengthInput, getLengthSymbol, parseLength } from '@golden-hour/domain/units';
 import { SUBJECT_DISTANCE_RANGE, type ViewpointGeometry } from '@golden-hour/domain/viewpoints';
@@ -19,20 +20,19 @@ type ViewpointFormProps = {
 
 export function ViewpointForm({ previousGeometry, onSubmit }: ViewpointFormProps): ReactElement {
   const [units] = useSetting(unitsSetting);
-  const form = useSubjectForm();
-  const hasOwnGround =
+  const form = useSubjectForm(previousGeometry?.subject);
+  const hasCustomGround =
     previousGeometry !== null &&
     previousGeometry.groundElevationM !== previousGeometry.subject.groundElevationM;
   const distance = useParsedField(
     previousGeometry ? formatLengthInput(previousGeometry.distanceM, units) : '',
     (text) => parseLength(text, units, SUBJECT_DISTANCE_RANGE),
   );
-  const ground = useParsedField<number | null>(
-    hasOwnGround ? formatLengthInput(previousGeometry.groundElevationM, units) : '',
-    (text) =>
-      text.trim() === '' ? { ok: true, value: null } : parseLength(text, units, ELEVATION_RANGE),
+  const ground = useParsedField(
+    hasCustomGround ? formatLengthInput(previousGeometry.groundElevationM, units) : '',
+    createOptionalParser((text) => parseLength(text, units, ELEVATION_RANGE)),
   );
-  useConfirmedBack(form.hasChanges || distance.isEdited);
+  useConfirmedBack(form.hasChanges || distance.isEdited || ground.isEdited);
 
   function submitForm(): void {
     distance.showError();

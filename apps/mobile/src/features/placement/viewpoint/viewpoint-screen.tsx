@@ -29,6 +29,13 @@ export function ViewpointScreen(): ReactElement {
     setIsEditing(false);
   }
 
+  function changeGround(groundElevationM: number): void {
+    // The elevation comes from a request, during which the user can submit another geometry.
+    setGeometry((latest) =>
+      latest && latest === geometry ? { ...latest, groundElevationM } : latest,
+    );
+  }
+
   if (!query || isEditing) {
     return (
       <Screen title={TITLE} header={<PlanningHeader />}>
@@ -54,7 +61,7 @@ export function ViewpointScreen(): ReactElement {
         query={query}
         timeZone={timeZone}
         onEdit={() => setIsEditing(true)}
-        onChangeGround={(groundElevationM) => setGeometry({ ...query, groundElevationM })}
+        onChangeGround={changeGround}
       />
     </Screen>
   );
