@@ -1,5 +1,6 @@
 import { getUniqueId, type Store } from 'tinybase';
 import { getHorizonProfileId } from './horizon-profiles';
+import { createSpotSelection } from './planning-location';
 import {
   horizonProfilesTable,
   lastLocationSetting,
@@ -33,7 +34,11 @@ export function updateSpot(
   const isMoved = updatedSpot.lat !== spot.lat || updatedSpot.lon !== spot.lon;
   store.transaction(() => {
     spotsTable.setRow(store, updatedSpot);
-    if (isMoved) horizonProfilesTable.deleteRow(store, getHorizonProfileId(spot.id, 'terrain'));
+    if (!isMoved) return;
+    horizonProfilesTable.deleteRow(store, getHorizonProfileId(spot.id, 'terrain'));
+    const selection = lastLocationSetting.getValue(store);
+    if (selection?.kind === 'spot' && selection.spotId === spot.id)
+      lastLocationSetting.setValue(store, createSpotSelection(updatedSpot));
   });
   return updatedSpot;
 }

@@ -151,6 +151,16 @@ describe('saving', () => {
   });
 });
 
+describe('updateSpot', () => {
+  it('moves the selection with a selected spot', async () => {
+    const { store } = await openTestStore();
+
+    updateSpot(store, addSelectedSpot(store), { lat: 48, lon: 11 }, 0);
+
+    expect(lastLocationSetting.getValue(store)).toMatchObject({ kind: 'spot', lat: 48, lon: 11 });
+  });
+});
+
 describe('deleteSpot', () => {
   it('deletes only the rows that the spot owns', async () => {
     const { store } = await openTestStore();
