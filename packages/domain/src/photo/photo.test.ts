@@ -1,5 +1,6 @@
 import { encodeExif } from '@golden-hour/dev-mobile/fakes/exif';
 import fc from 'fast-check';
+import { createMutationArbitrary } from '../testing/mutations';
 import { resolveCaptureTime } from './capture-time';
 import { computePhotoLight, resolvePhotoCapture } from './photo-capture';
 import { readPhotoMetadata } from './photo-metadata';
@@ -127,6 +128,25 @@ describe('computePhotoLight', () => {
     );
 
     expect(light.altitudeDeg).toBeCloseTo(3.78);
+  });
+
+  it('returns finite angles for any damaged file that can be read', async () => {
+    const bytes = encodeExif({
+      localDateTime: '2026:07:01 18:00:00',
+      utcOffset: '+10:00',
+      location: SYDNEY,
+      magneticHeadingDeg: 56.5,
+    });
+    const files = fc.sample(createMutationArbitrary(bytes), { seed: 1, numRuns: 1000 });
+    const results = await Promise.allSettled(files.map(async (file) => readPhotoMetadata(file)));
+
+    const anglesDeg = results
+      .filter(({ status }) => status === 'fulfilled')
+      .flatMap(({ value }) => Object.values(computePhotoLight(value, {}) ?? {}));
+
+    expect(new Set(anglesDeg.map((angleDeg) => Number.isFinite(angleDeg ?? 0)))).toEqual(
+      new Set([true]),
+    );
   });
 
   it('prefers a corrected time to the recorded one', () => {
