@@ -1,11 +1,11 @@
 // Checks what can be checked about the phone builds without a platform SDK.
 import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { HOME_WIDGET_NAME, LOCK_SCREEN_WIDGET_NAME } from '../apps/mobile/src/widgets/widget-names';
+import { exportBundle, runExpo } from './expo-cli';
 
 const APP_DIRECTORY = 'apps/mobile';
 const DEV_APP_DIRECTORY = 'dev/mobile';
@@ -68,44 +68,7 @@ const EXCLUDED_LIBRARIES = {
   android: 'react-native-watch-connectivity',
 };
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const autolinkingSchema = z.object({ dependencies: z.record(z.string(), z.unknown()) });
-
-function runExpo(projectDirectory: string, args: string[]): void {
-  execFileSync('npx', ['expo', ...args], {
-    cwd: projectDirectory,
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_NO_GIT_STATUS: '1',
-    },
-  });
-}
-
-/** Exports the Hermes bundle for `platform`, and returns the paths of the files in it. */
-function exportBundle(projectDirectory: string, platform: string): string[] {
-  const outputDirectory = mkdtempSync(path.join(tmpdir(), 'golden-hour-export-'));
-  try {
-    runExpo(projectDirectory, [
-      'export',
-      '--platform',
-      platform,
-      '--source-maps',
-      '--output-dir',
-      outputDirectory,
-    ]);
-    const bundleDirectory = path.join(outputDirectory, '_expo/static/js', platform);
-    const sourceMapName = readdirSync(bundleDirectory).find((name) => name.endsWith('.hbc.map'));
-    assert(sourceMapName, `${bundleDirectory} contains no Hermes source map`);
-    const sourceMapJson = readFileSync(path.join(bundleDirectory, sourceMapName), 'utf8');
-    return sourceMapSchema.parse(JSON.parse(sourceMapJson)).sources;
-  } finally {
-    rmSync(outputDirectory, { recursive: true, force: true });
-  }
-}
 
 function listLinkedLibraries(platform: string): string[] {
   const configJson = execFileSync(
@@ -125,14 +88,14 @@ function readNativeFile(filePath: string): string {
 }
 
 for (const platform of ['ios', 'android']) {
-  const devFiles = exportBundle(APP_DIRECTORY, platform).filter(isDevFile);
+  const devFiles = exportBundle(APP_DIRECTORY, platform).sourcePaths.filter(isDevFile);
   assert(
     devFiles.length === 0,
     `The ${platform} production bundle contains ${devFiles.join(', ')}`,
   );
 }
 assert(
-  exportBundle(DEV_APP_DIRECTORY, 'ios').some(isDevFile),
+  exportBundle(DEV_APP_DIRECTORY, 'ios').sourcePaths.some(isDevFile),
   'isDevFile matches no file of the dev bundle',
 );
 

@@ -36,6 +36,17 @@ const ACCESSED_APIS = [
   { category: 'FileTimestamp', reason: '3B52.1' },
 ];
 
+// The app cannot launch without these, so a cloud build without them must fail.
+const REQUIRED_VARIABLES = [
+  'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_TERMS_URL',
+  'EXPO_PUBLIC_PRIVACY_URL',
+];
+const missingVariables = REQUIRED_VARIABLES.filter((name) => !(name in process.env));
+if (process.env.EAS_BUILD && missingVariables.length > 0) {
+  throw new Error(`The EAS environment lacks ${missingVariables.join(', ')}`);
+}
+
 const config: ExpoConfig = {
   name: 'Golden Hour',
   slug: 'golden-hour-planner',
