@@ -30,8 +30,7 @@ export function Chip({ label, children = label, isSelected, onPress }: ChipProps
 
 const styles = StyleSheet.create({
   chip: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.pill,
     borderWidth: 1,
   },
