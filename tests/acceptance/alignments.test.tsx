@@ -22,7 +22,7 @@ describe('check 5: a target 80° high at latitude 60', () => {
 });
 
 describe('check 12: a photo without metadata', () => {
-  it('asks for the time with the place', async () => {
+  it('asks for the missing capture details', async () => {
     await renderApp({ url: '/tools/light-match' });
     await pressButton('Choose a photo');
 

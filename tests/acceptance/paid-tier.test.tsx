@@ -1,10 +1,10 @@
 import {
   renderApp,
   returnFromBackground,
-  pressButton,
   selectOption,
 } from '@golden-hour/dev-mobile/testing/render-app';
 import { addSpot } from '@golden-hour/dev-mobile/testing/spots';
+import { openTab } from '@golden-hour/dev-mobile/testing/tabs';
 import { PAYWALL_TEXT, renderAppAfterTrial } from '@golden-hour/dev-mobile/testing/trial';
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
@@ -30,7 +30,7 @@ describe('check 10: four days after the install, without a purchase', () => {
   });
 
   it('still lists the saved spots', async () => {
-    await pressButton('Spots tab');
+    await openTab('Spots');
     await selectOption('List');
 
     expect(screen.getByText('Westminster')).toBeOnTheScreen();

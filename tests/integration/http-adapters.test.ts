@@ -131,7 +131,7 @@ describe('against a faulty server', () => {
     ["a captive portal's page", createResponder(200, '<html>Sign in</html>'), 'failed'],
     ['an invalid forecast', createResponder(200, { hours: [{ cloudLow: 140 }] }), 'failed'],
     ['a truncated body', FAULTS.truncatedBody, 'unreachable'],
-  ])('reports %s', async (_description, handleRequest, status) => {
+  ])('reports %s', async (_case, handleRequest, status) => {
     mock.handleRequest = handleRequest;
 
     expect(await fetchForecast()).toEqual({ status });

@@ -82,7 +82,7 @@ describe('the log', () => {
     ['an invalid request', `${FORECAST_URL}&Downing=1`],
     ['an unknown route', '/api/Downing?lat=51.5074'],
     ['a malformed URL', '/api/%E0%A4%A?lat=51.5074'],
-  ])('holds no location or client address after %s', async (_description, url) => {
+  ])('holds no location or client address after %s', async (_case, url) => {
     const { app, fetchForecast, searchLocations, getLog } = await context.createApp();
     fetchForecast.mockRejectedValue(new UpstreamError('Provider failed'));
     searchLocations.mockRejectedValue(

@@ -14,7 +14,6 @@ export type FakeBilling = Billing & {
   /** What the store account owns. */
   purchases: Purchase[];
   addPurchase: (plan: PaidPlan) => Purchase;
-  deliverPurchase: (purchase: Purchase) => void;
 };
 
 export function createFakeBilling(
@@ -24,8 +23,6 @@ export function createFakeBilling(
 ): FakeBilling {
   const purchases: Purchase[] = [];
   const listeners = new Set<(purchase: Purchase) => void>();
-  const deliverPurchase = (purchase: Purchase): void =>
-    listeners.forEach((listener) => listener(purchase));
 
   function addPurchase(plan: PaidPlan): Purchase {
     const purchase: Purchase = {
@@ -51,7 +48,6 @@ export function createFakeBilling(
   return {
     purchases,
     addPurchase,
-    deliverPurchase,
     subscriptionsUrl: 'https://example.com/subscriptions',
     listOffers: () => respondIfOnline(OFFERS),
     listPurchases: () => respondIfOnline([...purchases]),
@@ -64,7 +60,8 @@ export function createFakeBilling(
       });
       if (choice === 'Decline the card') throw new Error('The card was declined');
       if (choice !== 'Pay') return choice === null ? 'cancelled' : 'pending';
-      deliverPurchase(addPurchase(plan));
+      const purchase = addPurchase(plan);
+      listeners.forEach((listener) => listener(purchase));
       return 'purchased';
     },
     subscribeToPurchases(listener) {

@@ -5,7 +5,7 @@ const RECORD_STEP_MS = 3_600_000;
 const percentageSchema = z.number().min(0).max(100);
 
 /** The weather at `time`, with the precipitation of the hour that starts then. */
-export const forecastHourSchema = z.object({
+const forecastHourSchema = z.object({
   time: z.iso.datetime(),
   cloudTotal: percentageSchema,
   cloudLow: percentageSchema,

@@ -12,7 +12,7 @@ export const geocodeQuerySchema = z.strictObject({
     .refine((queryText) => !queryText.includes('\0'), 'must not contain a null character'),
 });
 
-export const geocodeResultSchema = z.object({
+const geocodeResultSchema = z.object({
   name: z.string(),
   /** What tells results of one name apart: "Sintra, Lisbon, Portugal". It can be empty. */
   region: z.string(),

@@ -13,6 +13,7 @@ const landscapeWeightsSchema = z.object({
   rain: weightSchema.default(50),
   fog: weightSchema.default(35),
   wind: weightSchema.default(20),
+  ridge: weightSchema.default(35),
   highSun: weightSchema.default(40),
   darkness: weightSchema.default(70),
 });
@@ -38,6 +39,7 @@ const cityWeightsSchema = z.object({
 });
 
 const milkyWayWeightsSchema = z.object({
+  ridge: weightSchema.default(100),
   cloud: weightSchema.default(100),
   fog: weightSchema.default(70),
   haze: weightSchema.default(15),

@@ -5,7 +5,7 @@ import FaceDetection, { type Face } from '@react-native-ml-kit/face-detection';
 /** As a fraction of the image width. The default of 0.1 misses a face beyond 1.6 m. */
 const MIN_FACE_SIZE = 0.03;
 
-function mapCheeks(landmarks: Partial<Face['landmarks']>, box: Box): Cheeks | undefined {
+function convertCheeks(landmarks: Partial<Face['landmarks']>, box: Box): Cheeks | undefined {
   // The detector names the subject's own sides, so the order in the image comes from x.
   const [left, right] = [landmarks?.leftCheek, landmarks?.rightCheek]
     .filter((landmark) => landmark !== undefined)
@@ -19,9 +19,9 @@ function mapCheeks(landmarks: Partial<Face['landmarks']>, box: Box): Cheeks | un
 }
 
 /** Despite the library's types, iOS can omit `rotationY`, and both platforms omit landmarks. */
-function mapFace({ frame, landmarks, rotationY = 0 }: Face): DetectedFace {
+function convertFace({ frame, landmarks, rotationY = 0 }: Face): DetectedFace {
   const box = { x: frame.left, y: frame.top, width: frame.width, height: frame.height };
-  return { box, cheeks: mapCheeks(landmarks, box), yawDeg: rotationY };
+  return { box, cheeks: convertCheeks(landmarks, box), yawDeg: rotationY };
 }
 
 /** The image must be upright: the iOS detector ignores the orientation tag. */
@@ -31,5 +31,5 @@ export async function detectFaces(fileUri: string): Promise<DetectedFace[]> {
     landmarkMode: 'all',
     minFaceSize: MIN_FACE_SIZE,
   });
-  return faces.map(mapFace);
+  return faces.map(convertFace);
 }

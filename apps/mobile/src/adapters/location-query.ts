@@ -1,8 +1,11 @@
 import type { GeoLocation } from '@golden-hour/domain/geo';
 
 /** About 11 m. A more precise position never leaves the device. */
-const COORDINATE_DECIMALS = 4;
+const COORDINATE_FRACTION_DIGITS = 4;
 
 export function createLocationQuery({ lat, lon }: GeoLocation): Record<'lat' | 'lon', string> {
-  return { lat: lat.toFixed(COORDINATE_DECIMALS), lon: lon.toFixed(COORDINATE_DECIMALS) };
+  return {
+    lat: lat.toFixed(COORDINATE_FRACTION_DIGITS),
+    lon: lon.toFixed(COORDINATE_FRACTION_DIGITS),
+  };
 }

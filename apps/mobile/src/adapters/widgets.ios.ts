@@ -10,7 +10,7 @@ import { HOME_WIDGET_NAME, LOCK_SCREEN_WIDGET_NAME } from '../widgets/widget-nam
 type NativeEntry = WidgetTimelineEntry<IosWidgetProps>;
 
 /** WidgetKit renders every entry in advance, and twilight phases change nothing in a widget. */
-function changesProps({ props }: NativeEntry, index: number, entries: NativeEntry[]): boolean {
+function hasChangedProps({ props }: NativeEntry, index: number, entries: NativeEntry[]): boolean {
   return JSON.stringify(props) !== JSON.stringify(entries[index - 1]?.props);
 }
 
@@ -27,7 +27,7 @@ function listNativeEntries({ entries, finalEntry, locationText }: WidgetTimeline
       props: { colors, locationText, entry: nextLight ? { sun, nextLight } : { sun } },
     })),
     { date: new Date(finalEntry.startMs), props: { colors, finalEntry } },
-  ].filter(changesProps);
+  ].filter(hasChangedProps);
 }
 
 export function createNativeWidgets(): TimelineDisplay {

@@ -50,7 +50,7 @@ it.each([
 it.each([
   ['no timeline', null],
   ['a timeline of another version', { ...TIMELINE, version: 0 }],
-])('asks to open the app with %s', async (_name, storedTimeline) => {
+])('asks to open the app with %s', async (_case, storedTimeline) => {
   expect(await redrawInBackground('2027-04-09T17:51Z', storedTimeline)).toContain('Open the app');
 });
 

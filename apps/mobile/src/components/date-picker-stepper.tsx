@@ -20,9 +20,9 @@ export function DatePickerStepper({
   const { DateTimePicker } = useServices();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function confirmDate(chosenDate: string): void {
+  function confirmDate(selectedIsoDate: string): void {
     setIsPickerOpen(false);
-    onChange(chosenDate);
+    onChange(selectedIsoDate);
   }
 
   return (

@@ -14,9 +14,15 @@ import { DateStepper } from './date-stepper';
 import { LocationPicker } from './location-picker/location-picker';
 import { TimeZoneLabel } from './time-zone-label';
 
-// A longer name, or a narrower window, takes the smaller heading style.
-const MAX_TITLE_LENGTH = 13;
+// A longer name and a narrower window each take one text size off the name.
+const MAX_TITLE_LENGTH = 12;
 const MIN_TITLE_WINDOW_WIDTH = 375;
+
+function getNameVariant(name: string, windowWidth: number): 'title' | 'heading' | 'label' {
+  const isShortName = name.length <= MAX_TITLE_LENGTH;
+  if (windowWidth >= MIN_TITLE_WINDOW_WIDTH) return isShortName ? 'title' : 'heading';
+  return isShortName ? 'heading' : 'label';
+}
 
 /** The location and date selectors of a planning screen. `dateSelector` replaces the day stepper. */
 export function PlanningHeader({ dateSelector }: { dateSelector?: ReactNode }): ReactElement {
@@ -24,19 +30,18 @@ export function PlanningHeader({ dateSelector }: { dateSelector?: ReactNode }): 
   const { day } = useSelectedDate(timeZone);
   const [, setLastLocation] = useSetting(lastLocationSetting);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const fitsAsTitle =
-    useWindowDimensions().width >= MIN_TITLE_WINDOW_WIDTH && name.length <= MAX_TITLE_LENGTH;
+  const nameVariant = getNameVariant(name, useWindowDimensions().width);
 
   return (
     <Column gap="none">
-      <Row isSpread>
+      <Row gap="xs" isSpread>
         <Touchable
           aria-label={`Change place, ${name}`}
           onPress={() => setIsPickerOpen(true)}
           style={styles.location}
         >
           <Row gap="xs">
-            <Text variant={fitsAsTitle ? 'title' : 'heading'} numberOfLines={2}>
+            <Text variant={nameVariant} numberOfLines={2}>
               {name}
             </Text>
             <Icon glyph={ChevronDown} size={16} />

@@ -73,9 +73,11 @@ export function useSelectedDate(timeZone: string): SelectedDate {
     todayIsoDate,
     isToday: isoDate === todayIsoDate,
     selectedTimeMs,
-    selectDate(chosenDate) {
+    selectDate(selectedIsoDate) {
       setSelection(
-        chosenDate === todayIsoDate ? { kind: 'now' } : { kind: 'date', isoDate: chosenDate },
+        selectedIsoDate === todayIsoDate
+          ? { kind: 'now' }
+          : { kind: 'date', isoDate: selectedIsoDate },
       );
     },
   };

@@ -4,11 +4,11 @@ import { useDeferredValue, useMemo } from 'react';
 import { spotsTable, type Spot } from '../store/schema';
 import { useTable } from '../store/store-hooks';
 
-type SpotSearch = { spots: readonly Spot[]; allSpots: readonly Spot[]; invalidRowCount: number };
+type SpotSearch = { spots: readonly Spot[]; allSpots: readonly Spot[]; invalidRowIds: string[] };
 
 /** Returns the saved spots that match, nearest to `origin` first, or by name when it is null. */
 export function useSpotSearch(queryText: string, origin: GeoLocation | null): SpotSearch {
-  const { rows, invalidRowCount } = useTable(spotsTable);
+  const { rows, invalidRowIds } = useTable(spotsTable);
   const deferredQueryText = useDeferredValue(queryText);
   const allSpots = useMemo(
     () => (origin ? sortSpotsByDistance(rows, origin) : sortSpotsByName(rows)),
@@ -18,5 +18,5 @@ export function useSpotSearch(queryText: string, origin: GeoLocation | null): Sp
     () => filterSpotsByName(allSpots, deferredQueryText),
     [allSpots, deferredQueryText],
   );
-  return { spots, allSpots, invalidRowCount };
+  return { spots, allSpots, invalidRowIds };
 }

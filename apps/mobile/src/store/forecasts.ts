@@ -4,7 +4,7 @@ import type { Store } from 'tinybase';
 import { forecastsTable, type CachedForecast } from './schema';
 
 /** Room for ten spots and a few other locations. One forecast takes about 40 KB. */
-export const MAX_CACHED_FORECAST_COUNT = 16;
+const MAX_CACHED_FORECAST_COUNT = 16;
 
 // A row's id is its location, so that a lookup parses no other row.
 function parseForecastId(forecastId: string): GeoLocation {

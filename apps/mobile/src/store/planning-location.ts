@@ -34,7 +34,7 @@ const DEVICE_LOCATION_NAME = 'My location';
 const NAME_FRACTION_DIGITS = 2;
 
 /** False when the name is one that the app made up: "My location", or the coordinates. */
-export function hasOwnName(location: GeoLocation & { name: string | null }): boolean {
+export function hasCustomName(location: GeoLocation & { name: string | null }): boolean {
   const generatedNames = [DEVICE_LOCATION_NAME, formatCoordinates(location, NAME_FRACTION_DIGITS)];
   return location.name !== null && !generatedNames.includes(location.name);
 }

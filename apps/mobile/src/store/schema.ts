@@ -43,6 +43,8 @@ const horizonProfileSchema = z.object({
   points: z.array(directionSchema).min(MIN_HORIZON_POINT_COUNT),
   /** The credit for terrain data; null for a measured profile. */
   attribution: z.string().nullable(),
+  /** The ground at the spot according to terrain data. Absent for a measured profile. */
+  groundElevationM: z.number().optional(),
 });
 export type HorizonProfile = z.infer<typeof horizonProfileSchema>;
 export const horizonProfilesTable = defineTable('horizonProfiles', horizonProfileSchema);

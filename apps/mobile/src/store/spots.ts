@@ -1,6 +1,6 @@
 import { getUniqueId, type Store } from 'tinybase';
 import { getHorizonProfileId } from './horizon-profiles';
-import { createSpotSelection } from './planning-location';
+import { createManualSelection, createSpotSelection } from './planning-location';
 import {
   horizonProfilesTable,
   lastLocationSetting,
@@ -23,7 +23,7 @@ export function createSpot(store: Store, fields: SpotFields, nowMs: number): Spo
   return spot;
 }
 
-/** A terrain profile describes one position, so moving the spot deletes it. */
+/** Terrain data describes one position, so a move deletes its profile and its elevation. */
 export function updateSpot(
   store: Store,
   spot: Spot,
@@ -32,10 +32,14 @@ export function updateSpot(
 ): Spot {
   const updatedSpot = { ...spot, ...fields, updatedAt: new Date(nowMs).toISOString() };
   const isMoved = updatedSpot.lat !== spot.lat || updatedSpot.lon !== spot.lon;
+  const terrainProfileId = getHorizonProfileId(spot.id, 'terrain');
+  const terrainElevationM = horizonProfilesTable.getRow(store, terrainProfileId)?.groundElevationM;
+  if (isMoved && updatedSpot.elevationM === terrainElevationM) updatedSpot.elevationM = null;
+
   store.transaction(() => {
     spotsTable.setRow(store, updatedSpot);
     if (!isMoved) return;
-    horizonProfilesTable.deleteRow(store, getHorizonProfileId(spot.id, 'terrain'));
+    horizonProfilesTable.deleteRow(store, terrainProfileId);
     const selection = lastLocationSetting.getValue(store);
     if (selection?.kind === 'spot' && selection.spotId === spot.id)
       lastLocationSetting.setValue(store, createSpotSelection(updatedSpot));
@@ -44,25 +48,25 @@ export function updateSpot(
 }
 
 export function deleteSpot(store: Store, spot: Spot): void {
-  deleteSpots(store, [spot]);
+  deleteSpots(store, [spot.id]);
 }
 
-/** Deletes `spots` with every row that they own. If one is selected, its position stays selected. */
-export function deleteSpots(store: Store, spots: readonly Spot[]): void {
-  const spotsById = new Map<string | null, Spot>(spots.map((spot) => [spot.id, spot]));
+/** Deletes spots with every row that they own. If one is selected, its position stays selected. */
+export function deleteSpots(store: Store, spotIds: readonly string[]): void {
+  const deletedIds = new Set<string | null>(spotIds);
   store.transaction(() => {
-    for (const table of SPOT_OWNED_TABLES) {
-      for (const { id, spotId } of table.getContent(store).rows) {
-        if (spotsById.has(spotId)) table.deleteRow(store, id);
-      }
-    }
-    for (const { id } of spots) spotsTable.deleteRow(store, id);
-
     const selection = lastLocationSetting.getValue(store);
-    const selectedSpot = selection?.kind === 'spot' && spotsById.get(selection.spotId);
-    if (selectedSpot) {
-      const { lat, lon, name, timeZone } = selectedSpot;
+    if (selection?.kind === 'spot' && deletedIds.has(selection.spotId)) {
+      const { lat, lon, name, timeZone } =
+        spotsTable.getRow(store, selection.spotId) ?? createManualSelection(selection);
       lastLocationSetting.setValue(store, { kind: 'manual', lat, lon, name, timeZone });
     }
+
+    for (const table of SPOT_OWNED_TABLES) {
+      for (const { id, spotId } of table.getContent(store).rows) {
+        if (deletedIds.has(spotId)) table.deleteRow(store, id);
+      }
+    }
+    spotsTable.deleteRows(store, spotIds);
   });
 }

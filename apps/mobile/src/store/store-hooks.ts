@@ -44,22 +44,25 @@ export function useRow<Row>(table: Table<Row>, rowId: string | null): Row | null
   );
 }
 
-type RowsSelector<Row> = (store: Store) => (Row | null)[];
+type ItemsSelector<Item> = (store: Store) => Item[];
 
-function memoizeRowsSelector<Row>(selectRows: RowsSelector<Row>): RowsSelector<Row> {
-  let lastRows: (Row | null)[] = [];
+function memoizeItemsSelector<Item>(selectItems: ItemsSelector<Item>): ItemsSelector<Item> {
+  let lastItems: Item[] = [];
   return (store) => {
-    const rows = selectRows(store);
-    if (rows.length !== lastRows.length || rows.some((row, index) => row !== lastRows[index]))
-      lastRows = rows;
-    return lastRows;
+    const items = selectItems(store);
+    if (items.length !== lastItems.length || items.some((item, index) => item !== lastItems[index]))
+      lastItems = items;
+    return lastItems;
   };
 }
 
-/** Parses only the selected rows. Returns the same array until they or `selectRows` change. */
-export function useRows<Row>(table: Table<Row>, selectRows: RowsSelector<Row>): (Row | null)[] {
-  const selectStableRows = useMemo(() => memoizeRowsSelector(selectRows), [selectRows]);
-  return useTableSelector(table.id, selectStableRows);
+/** Parses only the rows that `selectItems` reads. Returns the same array until an item changes. */
+export function useTableItems<Item>(
+  table: { id: string },
+  selectItems: ItemsSelector<Item>,
+): Item[] {
+  const selectStableItems = useMemo(() => memoizeItemsSelector(selectItems), [selectItems]);
+  return useTableSelector(table.id, selectStableItems);
 }
 
 export function useSetting<Value>(setting: Setting<Value>): [Value, (value: Value) => void] {

@@ -34,10 +34,10 @@ const listSpotNames = (store) => spotsTable.getContent(store).rows.map(({ name }
 
 describe('loading', () => {
   it('restores a saved spot', async () => {
-    const opened = await openTestStore();
-    const spot = addSpot(opened.store);
+    const openedStore = await openTestStore();
+    const spot = addSpot(openedStore.store);
 
-    const store = await reopenStore(opened);
+    const store = await reopenStore(openedStore);
 
     expect(spotsTable.getRow(store, spot.id)).toEqual(spot);
   });
@@ -48,7 +48,7 @@ describe('loading', () => {
 
     expect(spotsTable.getContent(store)).toMatchObject({
       rows: [{ name: 'Westminster' }],
-      invalidRowCount: 1,
+      invalidRowIds: ['damaged'],
     });
   });
 
@@ -133,15 +133,15 @@ describe('saving', () => {
   });
 
   it('includes the rows of a failed save in the next one', async () => {
-    const opened = await openTestStore();
-    opened.storage.setState('full');
-    addSpot(opened.store, { name: 'First' });
-    await opened.autoSave.flushChanges();
-    opened.storage.setState('working');
+    const openedStore = await openTestStore();
+    openedStore.storage.setState('full');
+    addSpot(openedStore.store, { name: 'First' });
+    await openedStore.autoSave.flushChanges();
+    openedStore.storage.setState('working');
 
-    addSpot(opened.store, { name: 'Second' });
+    addSpot(openedStore.store, { name: 'Second' });
 
-    expect(listSpotNames(await reopenStore(opened))).toEqual(['First', 'Second']);
+    expect(listSpotNames(await reopenStore(openedStore))).toEqual(['First', 'Second']);
   });
 
   it('refuses to write an invalid row', async () => {

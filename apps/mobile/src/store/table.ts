@@ -7,7 +7,7 @@ export const JSON_CELL_ID = 'json';
 export type TableContent<Row> = {
   rows: Row[];
   /** Rows that fail validation. They stay in the store, and never affect the others. */
-  invalidRowCount: number;
+  invalidRowIds: string[];
 };
 
 export type Table<Row> = {
@@ -22,13 +22,14 @@ export type Table<Row> = {
   /** Does the validation of `setRow` now, and returns the write for a later, short transaction. */
   prepareRow: (row: Row) => (store: Store) => void;
   deleteRow: (store: Store, rowId: string) => void;
+  deleteRows: (store: Store, rowIds: readonly string[]) => void;
 };
 
 function parseJsonRow<Row>(json: string, schema: z.ZodType<Row>): Row | null {
   try {
     return schema.parse(JSON.parse(json));
   } catch {
-    // Reported through `invalidRowCount`.
+    // Reported through `invalidRowIds`.
     return null;
   }
 }
@@ -51,9 +52,18 @@ export function defineTable<Row extends { id: string }>(
   }
 
   function getContent(store: Store): TableContent<Row> {
-    const rowIds = store.getRowIds(tableId);
-    const rows = rowIds.map((rowId) => getRow(store, rowId)).filter((row) => row !== null);
-    return { rows, invalidRowCount: rowIds.length - rows.length };
+    const content: TableContent<Row> = { rows: [], invalidRowIds: [] };
+    for (const rowId of store.getRowIds(tableId)) {
+      const row = getRow(store, rowId);
+      if (row) content.rows.push(row);
+      else content.invalidRowIds.push(rowId);
+    }
+    return content;
+  }
+
+  function deleteRow(store: Store, rowId: string): void {
+    parsedRows.delete(rowId);
+    store.delRow(tableId, rowId);
   }
 
   function prepareRow(uncheckedRow: Row): (store: Store) => void {
@@ -80,9 +90,9 @@ export function defineTable<Row extends { id: string }>(
     },
     setRow: (store, row) => prepareRow(row)(store),
     prepareRow,
-    deleteRow(store, rowId) {
-      parsedRows.delete(rowId);
-      store.delRow(tableId, rowId);
+    deleteRow,
+    deleteRows(store, rowIds) {
+      store.transaction(() => rowIds.forEach((rowId) => deleteRow(store, rowId)));
     },
   };
 }

@@ -5,23 +5,24 @@ import { entitlementSetting, queuedEventsTable } from '../store/schema';
 import { recordPurchase, verifyEntitlement } from './entitlement';
 
 let services;
-let opened;
+let openedStore;
 
 beforeEach(async () => {
   services = createFakeServices(launchOptionsSchema.parse({}));
   // Events stay in the queue, where the tests count them.
   services.eventSink.sendEvents = async () => ({ status: 'unreachable' });
-  opened = await openStore(services.storage);
+  openedStore = await openStore(services.storage);
 });
 
-const getEntitlement = () => entitlementSetting.getValue(opened.store);
+const getEntitlement = () => entitlementSetting.getValue(openedStore.store);
 const countEvents = (eventName) =>
-  queuedEventsTable.getContent(opened.store).rows.filter(({ name }) => name === eventName).length;
+  queuedEventsTable.getContent(openedStore.store).rows.filter(({ name }) => name === eventName)
+    .length;
 
 describe('verifyEntitlement', () => {
   it('reports the start of the trial once', async () => {
-    await verifyEntitlement(opened, services);
-    await verifyEntitlement(opened, services);
+    await verifyEntitlement(openedStore, services);
+    await verifyEntitlement(openedStore, services);
 
     expect(countEvents('trial_started')).toBe(1);
   });
@@ -29,17 +30,17 @@ describe('verifyEntitlement', () => {
   it('acknowledges a purchase that completed while the app was closed', async () => {
     const purchase = services.billing.addPurchase('weekly');
 
-    await verifyEntitlement(opened, services);
+    await verifyEntitlement(openedStore, services);
 
     expect(purchase.isUnacknowledged).toBe(false);
   });
 
   it('keeps the last state when the store is unreachable', async () => {
-    await recordPurchase(opened, services, services.billing.addPurchase('weekly'));
+    await recordPurchase(openedStore, services, services.billing.addPurchase('weekly'));
     const expectedEntitlement = getEntitlement();
     services.connectivity.setIsOnline(false);
 
-    await verifyEntitlement(opened, services);
+    await verifyEntitlement(openedStore, services);
 
     expect(getEntitlement()).toBe(expectedEntitlement);
   });
@@ -49,8 +50,8 @@ describe('verifyEntitlement', () => {
       new Promise((resolve) => setImmediate(() => resolve([])));
 
     await Promise.all([
-      verifyEntitlement(opened, services),
-      recordPurchase(opened, services, services.billing.addPurchase('weekly')),
+      verifyEntitlement(openedStore, services),
+      recordPurchase(openedStore, services, services.billing.addPurchase('weekly')),
     ]);
 
     expect(getEntitlement().plan).toBe('weekly');
@@ -62,16 +63,16 @@ describe('recordPurchase', () => {
     const purchase = services.billing.addPurchase('yearly');
     services.storage.setState('full');
 
-    await recordPurchase(opened, services, purchase);
+    await recordPurchase(openedStore, services, purchase);
 
     expect(purchase.isUnacknowledged).toBe(true);
   });
 
   it('grants a purchase while a verification gets no response', async () => {
     services.billing.listPurchases = () => new Promise(() => {});
-    void verifyEntitlement(opened, services);
+    void verifyEntitlement(openedStore, services);
 
-    void recordPurchase(opened, services, services.billing.addPurchase('yearly'));
+    void recordPurchase(openedStore, services, services.billing.addPurchase('yearly'));
     await new Promise(setImmediate);
 
     expect(getEntitlement().plan).toBe('yearly');
@@ -81,15 +82,15 @@ describe('recordPurchase', () => {
     const purchase = services.billing.addPurchase('yearly');
 
     await Promise.all([
-      recordPurchase(opened, services, purchase),
-      recordPurchase(opened, services, purchase),
+      recordPurchase(openedStore, services, purchase),
+      recordPurchase(openedStore, services, purchase),
     ]);
 
     expect(countEvents('purchase_done')).toBe(1);
   });
 
   it('does not report a renewal', async () => {
-    await recordPurchase(opened, services, {
+    await recordPurchase(openedStore, services, {
       ...services.billing.addPurchase('weekly'),
       isRenewal: true,
     });
@@ -98,9 +99,9 @@ describe('recordPurchase', () => {
   });
 
   it('grants nothing for a pending purchase', async () => {
-    await verifyEntitlement(opened, services);
+    await verifyEntitlement(openedStore, services);
 
-    await recordPurchase(opened, services, {
+    await recordPurchase(openedStore, services, {
       ...services.billing.addPurchase('weekly'),
       state: 'pending',
     });
@@ -110,10 +111,10 @@ describe('recordPurchase', () => {
 
   it('ends access when an expiry is delivered', async () => {
     const purchase = services.billing.addPurchase('weekly');
-    await recordPurchase(opened, services, purchase);
+    await recordPurchase(openedStore, services, purchase);
     purchase.state = 'ended';
 
-    await recordPurchase(opened, services, purchase);
+    await recordPurchase(openedStore, services, purchase);
 
     expect(getEntitlement().active).toBe(false);
   });

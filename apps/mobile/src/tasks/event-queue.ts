@@ -14,7 +14,8 @@ type EventServices = Pick<Services, 'clock' | 'eventSink'>;
 const runInQueue = createSerialQueue();
 
 function deleteEvents(store: Store, events: AnalyticsEvent[]): void {
-  store.transaction(() => events.forEach(({ id }) => queuedEventsTable.deleteRow(store, id)));
+  const eventIds = events.map(({ id }) => id);
+  queuedEventsTable.deleteRows(store, eventIds);
 }
 
 function deleteExpiredEvents(store: Store, nowMs: number): void {

@@ -26,7 +26,7 @@ it('keeps the profile with its credit after a restart', async () => {
 it.each([
   ['fills in a missing elevation', null, 140],
   ['keeps a typed elevation', 0, 0],
-])('%s', async (_description, elevationM, expectedM) => {
+])('%s', async (_case, elevationM, expectedM) => {
   const { store, spot, fetchHorizon } = await createContext({ elevationM });
 
   await fetchHorizon();
@@ -37,7 +37,7 @@ it.each([
 it.each([
   ['moved', (store, spot) => updateSpot(store, spot, { lon: 8 }, 0)],
   ['deleted', deleteSpot],
-])('saves no profile for a spot that was %s meanwhile', async (_description, changeSpot) => {
+])('saves no profile for a spot that was %s meanwhile', async (_case, changeSpot) => {
   const { store, spot, fetchHorizon } = await createContext();
 
   const request = fetchHorizon();
@@ -45,6 +45,18 @@ it.each([
   await request;
 
   expect(horizonProfilesTable.getContent(store).rows).toEqual([]);
+});
+
+it.each([
+  ['deletes the elevation from the terrain', null, null],
+  ['keeps a typed elevation', 12, 12],
+])('%s when the spot moves', async (_case, elevationM, expectedM) => {
+  const { store, spot, fetchHorizon } = await createContext({ elevationM });
+  await fetchHorizon();
+
+  const movedSpot = updateSpot(store, spotsTable.getRow(store, spot.id), { lon: 8 }, 0);
+
+  expect(movedSpot.elevationM).toBe(expectedM);
 });
 
 it('keeps a name that was changed meanwhile', async () => {

@@ -25,7 +25,13 @@ export async function fetchTerrainHorizon(
   const { points, attribution, elevationM } = result.data;
   store.transaction(() => {
     if (spot.elevationM === null) updateSpot(store, spot, { elevationM }, clock.getNowMs());
-    saveHorizonProfile(store, { spotId, source: 'terrain', points, attribution });
+    saveHorizonProfile(store, {
+      spotId,
+      source: 'terrain',
+      points,
+      attribution,
+      groundElevationM: elevationM,
+    });
   });
   return 'saved';
 }

@@ -43,7 +43,7 @@ describe('with a forecast from 10:00', () => {
   it.each([
     ['GPS jitter', { lat: 51.5046, lon: -0.1254 }, 0],
     ['a move of 2 km', { lat: 51.523, lon: -0.125 }, 1],
-  ])('after %s to %j, sends %d requests', async (_description, location, expectedCount) => {
+  ])('after %s to %j, sends %d requests', async (_case, location, expectedCount) => {
     await refreshForecastAt('10:05', location);
 
     expect(fetchForecast).toHaveBeenCalledTimes(expectedCount);
@@ -66,7 +66,7 @@ describe('with a forecast from 10:00', () => {
   it.each([
     ['a 304', createNotModifiedResult('2027-04-09T12:00:00Z')],
     ['a failure', { status: 'unreachable' }],
-  ])('keeps it after %s', async (_description, result) => {
+  ])('keeps it after %s', async (_case, result) => {
     fetchForecast.mockResolvedValue(result);
 
     await refreshForecastAt('11:01');
@@ -78,7 +78,7 @@ describe('with a forecast from 10:00', () => {
     ['honours a later Expires', '2027-04-09T14:00:00Z', '13:59', 1],
     ['keeps it for an hour despite an earlier Expires', '2027-04-09T11:10:00Z', '12:00', 1],
     ['limits a distant Expires to 6 hours', '2028-01-01T00:00:00Z', '17:02', 2],
-  ])('%s', async (_title, expiresAt, clockTime, expectedCount) => {
+  ])('%s', async (_case, expiresAt, clockTime, expectedCount) => {
     fetchForecast.mockResolvedValue(createNotModifiedResult(expiresAt));
     await refreshForecastAt('11:01');
 

@@ -51,6 +51,6 @@ it.each([
   ['a time before 1970', [{ ...EVENT, occurredAt: '0000-01-01T00:00:00Z' }], {}],
   ['no events', [], {}],
   ['51 events', Array(51).fill(EVENT), {}],
-])('rejects %s', async (_description, events, fields) => {
+])('rejects %s', async (_case, events, fields) => {
   expect((await postEvents(events, fields)).statusCode).toBe(400);
 });

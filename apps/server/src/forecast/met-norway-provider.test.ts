@@ -141,7 +141,7 @@ it.each([
     'MET Norway returned an invalid body',
   ],
   ['a truncated body', FAULTS.truncatedBody, 'The connection to MET Norway failed'],
-])('rejects for %s', async (_description, handleRequest, message) => {
+])('rejects for %s', async (_case, handleRequest, message) => {
   mock.handleRequest = handleRequest;
 
   await expect(createProvider().fetchForecast(BERGEN)).rejects.toMatchObject({

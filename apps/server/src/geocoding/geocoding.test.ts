@@ -43,7 +43,7 @@ describe('the Photon provider', () => {
     ],
     ['duplicates', [PARIS, PARIS], [{ name: 'Paris' }]],
     ['a feature without any name', [{}], []],
-  ])('converts %s', async (_description, propertiesList, expected) => {
+  ])('converts %s', async (_case, propertiesList, expected) => {
     setFeatures(propertiesList);
 
     expect((await searchLocations('Paris')).results).toMatchObject(expected);
@@ -56,7 +56,7 @@ describe('the Photon provider', () => {
     ['status 500', createResponder(500)],
     ['an empty body', createResponder(200)],
     ['a truncated body', FAULTS.truncatedBody],
-  ])('rejects for %s', async (_description, handleRequest) => {
+  ])('rejects for %s', async (_case, handleRequest) => {
     mock.handleRequest = handleRequest;
 
     await expect(searchLocations('Paris')).rejects.toThrow(UpstreamError);

@@ -34,7 +34,7 @@ it.each([
   ],
 ])(
   'gives the angle of a cone %s within 0.05°',
-  async (_description, location, apex, heightM, azimuthDeg, expectedDeg) => {
+  async (_case, location, apex, heightM, azimuthDeg, expectedDeg) => {
     const { points } = await computeHorizon(createLoader(createCone(apex, heightM)), location);
 
     expect(Math.abs(points[azimuthDeg].altitudeDeg - expectedDeg)).toBeLessThan(0.05);

@@ -73,7 +73,7 @@ describe.each([
   ['is missing', () => Promise.reject(new UpstreamError('Terrain Tiles returned status 404'))],
   ['is truncated', async () => PLATEAU_PNG.subarray(0, 100)],
   ['has another size', async () => createUniformPng([131, 64, 128], 16)],
-])('when one tile %s', (_description, fetchFaultyTile) => {
+])('when one tile %s', (_case, fetchFaultyTile) => {
   it('answers 503', async () => {
     const { app, fetchTile } = await createPlateauApp();
     fetchTile.mockImplementationOnce(fetchFaultyTile);

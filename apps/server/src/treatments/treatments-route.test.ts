@@ -26,7 +26,7 @@ it('returns the paywall copy of the row', async () => {
 it.each([
   ['has no allocation', { name: 'paused', allocation: 0 }],
   ['is invalid', { name: 'invalid', allocation: 1, verdict_weights: { city: { rain: -5 } } }],
-])('returns the defaults when the only row %s', async (_description, row) => {
+])('returns the defaults when the only row %s', async (_case, row) => {
   await insertRows(row);
 
   expect(await fetchTreatments()).toEqual(DEFAULT_TREATMENTS);

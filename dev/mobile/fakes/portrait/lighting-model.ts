@@ -5,7 +5,7 @@ import {
 } from '@golden-hour/domain/geo';
 import type { LinearColor, Point } from '@golden-hour/domain/image';
 
-export const SKIN_REFLECTANCES = {
+const SKIN_REFLECTANCES = {
   light: { red: 0.62, green: 0.42, blue: 0.33 },
   medium: { red: 0.38, green: 0.21, blue: 0.12 },
   dark: { red: 0.12, green: 0.06, blue: 0.04 },

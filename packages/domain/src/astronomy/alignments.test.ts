@@ -1,19 +1,14 @@
 import fc from 'fast-check';
 import { getAzimuthDifferenceDeg } from '../geo';
+import { bodyArbitrary, locationArbitrary, timeArbitrary } from '../testing/arbitraries';
+import { LONDON, TROMSO } from '../testing/locations';
+import { matchTime } from '../testing/times';
 import { DAY_MS } from '../time';
 import { findClosestApproach, findMissCause } from './alignment-misses';
 import { findAlignments } from './alignments';
 import { findLightMatches } from './light-matches';
 import { createTrack } from './positions';
-import {
-  bodyArbitrary,
-  computeReferencePosition,
-  locationArbitrary,
-  LONDON,
-  matchTime,
-  timeArbitrary,
-  TROMSO,
-} from './testing/reference-scan';
+import { computeReferencePosition } from './testing/reference-scan';
 
 const YEAR_2027 = { startMs: Date.UTC(2027, 0, 1), endMs: Date.UTC(2028, 0, 1) };
 const ONE_DEGREE = { azimuthDeg: 1, altitudeDeg: 1 };
@@ -84,12 +79,10 @@ describe('findAlignments', () => {
   ])('returns the same minutes as a minute scan %s', (_case, yearQuery) => {
     const interval = { startMs: Date.UTC(2027, 4, 15), endMs: Date.UTC(2027, 5, 25) };
     const query = { ...yearQuery, interval, tolerance: { azimuthDeg: 3, altitudeDeg: 3 } };
-    const [firstMinuteMs, ...otherMinutesMs] = scanMatchingMinutes(query);
+    const expectedMinutesMs = scanMatchingMinutes(query);
 
-    expect(findAlignments(query).flatMap(listMinutes)).toStrictEqual([
-      firstMinuteMs,
-      ...otherMinutesMs,
-    ]);
+    expect(expectedMinutesMs).not.toEqual([]);
+    expect(findAlignments(query).flatMap(listMinutes)).toEqual(expectedMinutesMs);
   });
 
   it('finds the minute of a position from astronomy-engine', () => {
@@ -120,11 +113,11 @@ describe('findAlignments', () => {
 
 describe('findMissCause', () => {
   it.each([
-    [createQuery('sun', OSLO, 180, 80), { kind: 'tooHigh', maxAltitudeDeg: 53.44 }],
-    [createQuery('sun', LONDON, 0, 10), { kind: 'azimuthNeverReached' }],
-    [createQuery('sun', LONDON, 180, 5), { kind: 'altitudeNotAtAzimuth', nearestAltitudeDeg: 16 }],
-    [createQuery('moon', LONDON, 180, 67.5), { kind: 'notInPeriod' }],
-  ])('explains miss %#', (query, expectedCause) => {
+    [{ kind: 'tooHigh', maxAltitudeDeg: 53.44 }, createQuery('sun', OSLO, 180, 80)],
+    [{ kind: 'azimuthNeverReached' }, createQuery('sun', LONDON, 0, 10)],
+    [{ kind: 'altitudeNotAtAzimuth', nearestAltitudeDeg: 16 }, createQuery('sun', LONDON, 180, 5)],
+    [{ kind: 'notInPeriod' }, createQuery('moon', LONDON, 180, 67.5)],
+  ])('returns %j', (expectedCause, query) => {
     expect(findMissCause(query)).toEqual(expectedCause);
   });
 });

@@ -1,8 +1,8 @@
 import type { Direction, GeoLocation } from '../geo';
-import { containsTime, expandInterval, HOUR_MS, type Interval } from '../time';
+import { containsTime, expandInterval, HOUR_MS } from '../time';
 import { findCorrectedRiseSetEvents, type CorrectedRiseSetEvent } from './corrected-rise-set';
 import type { LightWindow } from './light-windows';
-import { findVisibleIntervals, type RiseSetEvent } from './rise-set';
+import type { RiseSetEvent } from './rise-set';
 
 /** A ridge moves a sunrise or a sunset by less than half a day. */
 const MAX_SHIFT_MS = 12 * HOUR_MS;
@@ -37,15 +37,4 @@ export function findDirectSunLimit(
   );
   if (shiftedEvent) return shiftedEvent;
   return lightWindow.period === 'overnight' ? findRidgeOnlySet(events, lightWindow) : null;
-}
-
-/** Whether the sun is up during `interval`, but never above the ridge. */
-export function isSunBehindRidge(
-  location: GeoLocation,
-  interval: Interval,
-  horizonPoints: readonly Direction[],
-): boolean {
-  if (horizonPoints.length === 0) return false;
-  const hasRisen = findVisibleIntervals('sun', location, interval).length > 0;
-  return hasRisen && findVisibleIntervals('sun', location, interval, horizonPoints).length === 0;
 }

@@ -24,6 +24,7 @@ export * from './night-calendar';
 export * from './nights';
 export { getBodyPosition, sampleBodyPositions, type BodyPosition } from './positions';
 export { getGeometricAltitudeDeg } from './refraction';
+export * from './ridge-occlusion';
 export * from './rise-set';
 export type { CelestialBody, SkyObject } from './sky-objects';
 export * from './sun-altitude-intervals';

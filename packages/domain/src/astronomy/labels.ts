@@ -1,7 +1,9 @@
+import { formatAltitude, formatBearing, type Direction } from '../geo';
 import { formatTime, type TimeFormat } from '../time';
 import type { CorrectedRiseSetEvent } from './corrected-rise-set';
 import type { LightPhase } from './light-phases';
 import type { LightWindow } from './light-windows';
+import type { RiseSetEvent } from './rise-set';
 import type { CelestialBody } from './sky-objects';
 
 export const BODY_NAMES: Record<CelestialBody, string> = { sun: 'Sun', moon: 'Moon' };
@@ -15,12 +17,25 @@ export const LIGHT_PHASE_NAMES: Record<LightPhase, string> = {
   night: 'Night',
 };
 
+/** Each precedes the time of a result of `findDirectSunLimit`. */
+export const DIRECT_SUN_LIMIT_LABELS = { rise: 'Direct sun starts at', set: 'Direct sun ends at' };
+
 const PERIOD_NAMES: Record<LightWindow['period'], string> = {
   morning: 'Morning',
   evening: 'Evening',
   midday: 'Midday',
   overnight: 'Overnight',
 };
+
+/** "Sunrise" or "Moonset" */
+export function formatRiseSetName(body: CelestialBody, type: RiseSetEvent['type']): string {
+  return BODY_NAMES[body] + type;
+}
+
+/** "Sun 14.2° high · 269° W" */
+export function formatSunPosition({ azimuthDeg, altitudeDeg }: Direction): string {
+  return `Sun ${formatAltitude(altitudeDeg)} · ${formatBearing(azimuthDeg)}`;
+}
 
 /** "Evening golden hour" */
 export function formatLightWindowName({ phase, period }: LightWindow): string {

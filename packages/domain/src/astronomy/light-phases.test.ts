@@ -1,16 +1,11 @@
 import fc from 'fast-check';
+import { locationArbitrary, timeArbitrary } from '../testing/arbitraries';
+import { LONDON, REINE } from '../testing/locations';
+import { matchTime } from '../testing/times';
 import { DAY_MS, getLocalDayInterval } from '../time';
 import { findLightPhases, getLightPhase } from './light-phases';
 import { findNextLightWindow } from './light-windows';
-import {
-  computeReferencePosition,
-  locationArbitrary,
-  LONDON,
-  matchTime,
-  REINE,
-  scanStateChanges,
-  timeArbitrary,
-} from './testing/reference-scan';
+import { computeReferencePosition, scanStateChanges } from './testing/reference-scan';
 
 describe('getLightPhase', () => {
   it.each([

@@ -3,7 +3,7 @@ import { getMidpointMs, type Interval } from '../time';
 import { searchGrowingSpans } from './altitude-search';
 import { findCrossings } from './crossings';
 import { findAltitudeExtremes } from './diurnal-motion';
-import { createTrack } from './positions';
+import { createTrack, getBodyPosition } from './positions';
 
 export type LightPhase = 'night' | 'astronomical' | 'nautical' | 'blue' | 'golden' | 'day';
 export type LightPhaseInterval = Interval & { phase: LightPhase };
@@ -24,6 +24,10 @@ export function getLightPhase(geometricAltitudeDeg: number): LightPhase {
     PHASES_FROM_BRIGHTEST.find((phase) => geometricAltitudeDeg >= PHASE_MIN_ALTITUDE_DEG[phase]) ??
     'night'
   );
+}
+
+export function getLightPhaseAt(location: GeoLocation, timeMs: number): LightPhase {
+  return getLightPhase(getBodyPosition('sun', location, timeMs).geometricAltitudeDeg);
 }
 
 /** Partitions `interval` into phases. The first and the last are cut at its bounds. */

@@ -1,10 +1,11 @@
+import { createRidge, LONDON } from '../testing/locations';
+import { matchTime, parseInterval } from '../testing/times';
 import { listEclipseContacts } from './eclipse-contacts';
 import {
   findVisibleEclipseKind,
   findVisibleLunarEclipses,
   searchUpcomingEclipses,
 } from './lunar-eclipses';
-import { LONDON, matchTime } from './testing/reference-scan';
 
 // Expected times are from NASA's Five Millennium Catalog of Lunar Eclipses (Espenak and Meeus).
 const SAO_PAULO = { lat: -23.55, lon: -46.63 };
@@ -13,7 +14,6 @@ const MOSCOW = { lat: 55.75, lon: 37.62 };
 const WARSAW = { lat: 52.23, lon: 21.01 };
 const TOKYO = { lat: 35.68, lon: 139.69 };
 
-const parseInterval = (start, end) => ({ startMs: Date.parse(start), endMs: Date.parse(end) });
 const JUNE_2029 = parseInterval('2029-06-01', '2029-07-01');
 const [TOTAL_ECLIPSE] = findVisibleLunarEclipses(SAO_PAULO, JUNE_2029);
 
@@ -105,7 +105,7 @@ describe('listEclipseContacts', () => {
   });
 
   it('marks a contact behind a ridge', () => {
-    const ridge = [180, 220, 260].map((azimuthDeg) => ({ azimuthDeg, altitudeDeg: 5 }));
+    const ridge = createRidge(5, [180, 220, 260]);
 
     const contacts = listEclipseContacts(LONDON, TOTAL_ECLIPSE, ridge);
 

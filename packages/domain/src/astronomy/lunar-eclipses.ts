@@ -1,6 +1,6 @@
 import { SearchLunarEclipse, type LunarEclipseInfo } from 'astronomy-engine';
 import { RADIANS_PER_DEGREE, type GeoLocation } from '../geo';
-import { DAY_MS, expandInterval, MINUTE_MS, type Interval } from '../time';
+import { createCenteredInterval, DAY_MS, MINUTE_MS, type Interval } from '../time';
 import { findVisibleIntervals } from './rise-set';
 
 /** The interval is the whole eclipse, from the first to the last contact with the penumbra. */
@@ -46,7 +46,7 @@ function getEclipseKind({ sd_total, sd_partial }: LunarEclipseInfo): LunarEclips
 function convertEclipse(info: LunarEclipseInfo): LunarEclipse {
   const peakAtMs = info.peak.date.getTime();
   const createPhase = (semiDurationMin: number): Interval =>
-    expandInterval({ startMs: peakAtMs, endMs: peakAtMs }, Math.round(semiDurationMin * MINUTE_MS));
+    createCenteredInterval(peakAtMs, Math.round(semiDurationMin * MINUTE_MS));
   return {
     ...createPhase(info.sd_penum),
     kind: getEclipseKind(info),

@@ -13,7 +13,7 @@ export type NextMilkyWayWindow =
   | { kind: 'never'; lowWindow: Interval | null };
 
 /** The core can still be photographed at this altitude over a clear, unlit horizon. */
-export const LOW_CORE_ALTITUDE_DEG = 5;
+const LOW_CORE_ALTITUDE_DEG = 5;
 
 /** A shorter sight of a low core is not worth suggesting. */
 const MIN_LOW_WINDOW_MS = 30 * MINUTE_MS;

@@ -1,19 +1,14 @@
 import { Body, DefineStar, Equator, Horizon, Illumination, Observer } from 'astronomy-engine';
 import fc from 'fast-check';
+import { timeArbitrary } from '../testing/arbitraries';
+import { CABO_DA_ROCA, LONDON, TROMSO } from '../testing/locations';
+import { matchTime } from '../testing/times';
 import { containsTime, DAY_MS, getMidpointMs } from '../time';
 import { findHighestCorePosition, findMilkyWayWindows } from './milky-way';
 import { findMilkyWayFailureCause, findNextMilkyWayWindow } from './milky-way-outlook';
 import { getNightInterval } from './nights';
-import {
-  computeReferencePosition,
-  LONDON,
-  matchTime,
-  scanStateChanges,
-  timeArbitrary,
-  TROMSO,
-} from './testing/reference-scan';
+import { computeReferencePosition, scanStateChanges } from './testing/reference-scan';
 
-const CABO_DA_ROCA = { lat: 38.7804, lon: -9.4989 };
 const LANDS_END = { lat: 50.07, lon: -5.71 };
 
 DefineStar(Body.Star1, 17.76111, -29.00778, 26_000);

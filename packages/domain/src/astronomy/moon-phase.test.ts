@@ -1,7 +1,8 @@
 import { Body, Illumination } from 'astronomy-engine';
 import fc from 'fast-check';
+import { timeArbitrary } from '../testing/arbitraries';
+import { matchTime } from '../testing/times';
 import { findNextMoonPhaseMs, formatMoonPhaseName, getMoonIllumination } from './moon-phase';
-import { matchTime, timeArbitrary } from './testing/reference-scan';
 
 describe('getMoonIllumination', () => {
   it.each([

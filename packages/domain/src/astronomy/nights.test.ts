@@ -1,8 +1,6 @@
+import { CABO_DA_ROCA, LONDON, TROMSO } from '../testing/locations';
 import { addMonths, buildNightCalendar } from './night-calendar';
 import { getNightInterval, getTonightDate } from './nights';
-import { LONDON, TROMSO } from './testing/reference-scan';
-
-const CABO_DA_ROCA = { lat: 38.7804, lon: -9.4989 };
 
 describe('getNightInterval', () => {
   it('runs from noon to noon across a daylight saving change', () => {

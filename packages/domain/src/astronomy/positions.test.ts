@@ -1,12 +1,8 @@
 import fc from 'fast-check';
+import { bodyArbitrary, locationArbitrary, timeArbitrary } from '../testing/arbitraries';
 import { getBodyPosition } from './positions';
 import { getApparentAltitudeDeg } from './refraction';
-import {
-  bodyArbitrary,
-  computeReferencePosition,
-  locationArbitrary,
-  timeArbitrary,
-} from './testing/reference-scan';
+import { computeReferencePosition } from './testing/reference-scan';
 
 const FLORIDA = { lat: 29, lon: -81 };
 

@@ -1,25 +1,16 @@
 import fc from 'fast-check';
+import { bodyArbitrary, locationArbitrary, timeArbitrary } from '../testing/arbitraries';
+import { createRidge, LONDON, REINE, TROMSO } from '../testing/locations';
+import { matchTime } from '../testing/times';
 import { DAY_MS, getLocalDate, getLocalDayInterval } from '../time';
 import { findCorrectedRiseSetEvents } from './corrected-rise-set';
 import { findRidgeShadowIntervals, findRiseSetEvents } from './rise-set';
 import { findPolarPeriod, findSolarNoons } from './sun-events';
-import {
-  bodyArbitrary,
-  computeReferencePosition,
-  locationArbitrary,
-  LONDON,
-  matchTime,
-  REINE,
-  scanStateChanges,
-  timeArbitrary,
-  TROMSO,
-} from './testing/reference-scan';
+import { computeReferencePosition, scanStateChanges } from './testing/reference-scan';
 
 const KYIV = { lat: 50.45466, lon: 30.5238 };
 const LONDON_MIDSUMMER = getLocalDayInterval('2027-06-21', 'Europe/London');
 
-const createRidge = (altitudeDeg, azimuthsDeg) =>
-  azimuthsDeg.map((azimuthDeg) => ({ azimuthDeg, altitudeDeg }));
 const listTypes = (events) => events.map(({ type }) => type);
 
 describe('findRiseSetEvents', () => {

@@ -1,7 +1,7 @@
 import type { GeoLocation } from '../geo';
 import type { Interval } from '../time';
-import { createAltitudeSearch, searchGrowingSpans } from './altitude-search';
-import { findCrossings } from './crossings';
+import { searchGrowingSpans } from './altitude-search';
+import { findSunAltitudeCrossings } from './daily-events';
 import { findHourAngleTimes } from './diurnal-motion';
 import { findRiseSetEvents } from './rise-set';
 
@@ -16,8 +16,8 @@ export function findCivilTwilightEvents(
   location: GeoLocation,
   interval: Interval,
 ): CivilTwilightEvent[] {
-  const search = createAltitudeSearch('sun', location, interval, CIVIL_TWILIGHT_ALTITUDE_DEG);
-  return findCrossings(search, interval).map(({ timeMs, isRising }) => ({
+  const crossings = findSunAltitudeCrossings(location, interval, CIVIL_TWILIGHT_ALTITUDE_DEG);
+  return crossings.map(({ timeMs, isRising }) => ({
     type: isRising ? 'dawn' : 'dusk',
     timeMs,
   }));

@@ -20,7 +20,7 @@ describe('findHandheldSettings', () => {
     ['opens the lens before raising the ISO', 9.6, { iso: 100, shutterSec: 1 / 200, fNumber: 2 }],
     ['raises the ISO last', 5.3, { iso: 1600, shutterSec: 1 / 200, fNumber: 1.8 }],
     ['returns null in the dark', 1, null],
-  ])('%s', (_, exposureValue, expected) => {
+  ])('%s', (_case, exposureValue, expected) => {
     expect(findHandheldSettings(exposureValue, PRIME_LENS, 2.8)).toEqual(expected);
   });
 

@@ -25,9 +25,13 @@ export const LANDSCAPE_RULES: Record<keyof VerdictWeights['landscape'], PenaltyR
       normalizeValue(sunAltitudeDeg, PHASE_MIN_ALTITUDE_DEG.blue, PHASE_MIN_ALTITUDE_DEG.nautical),
     formatPenalty: (conditions) => `${formatSunAltitude(conditions)} leaves the land dark`,
   },
+  ridge: {
+    getSeverity: ({ isBehindRidge }) => Number(isBehindRidge),
+    formatPenalty: () => 'The ridge keeps the sun off the land',
+  },
   highSun: {
-    getSeverity: ({ sunAltitudeDeg }) =>
-      normalizeValue(sunAltitudeDeg, PHASE_MIN_ALTITUDE_DEG.day, 30),
+    getSeverity: ({ sunAltitudeDeg, isBehindRidge }) =>
+      isBehindRidge ? 0 : normalizeValue(sunAltitudeDeg, PHASE_MIN_ALTITUDE_DEG.day, 30),
     formatPenalty: (conditions) => `${formatSunAltitude(conditions)} flattens the land`,
   },
   plainSky: {
@@ -46,9 +50,12 @@ export const LANDSCAPE_RULES: Record<keyof VerdictWeights['landscape'], PenaltyR
   lowCloud: {
     getSeverity: ({ cloudLow }) => normalizeValue(cloudLow, 30, 80),
     isDisqualifying: ({ cloudLow }) => cloudLow >= DISQUALIFYING_LOW_CLOUD_PERCENT,
-    formatPenalty: ({ cloudLow }) =>
-      `Low cloud ${cloudLow}% ${cloudLow >= BLOCKING_LOW_CLOUD_PERCENT ? 'blocks' : 'may hide'} the sun`,
-    formatBenefit: ({ cloudLow }) => `Low cloud ${cloudLow}% lets the light in`,
+    formatPenalty({ cloudLow, isBehindRidge }) {
+      if (isBehindRidge) return `Low cloud ${cloudLow}% greys the sky`;
+      return `Low cloud ${cloudLow}% ${cloudLow >= BLOCKING_LOW_CLOUD_PERCENT ? 'blocks' : 'may hide'} the sun`;
+    },
+    formatBenefit: ({ cloudLow, isBehindRidge }) =>
+      isBehindRidge ? null : `Low cloud ${cloudLow}% lets the light in`,
   },
   rain: createRainRule(2, 'greys out the view'),
   fog: createFogRule('hides the distance'),

@@ -4,6 +4,11 @@ import { createFogRule, createHazeRule, TRIPOD_WIND_RULE } from './common-rules'
 import { normalizeValue, type PenaltyRule } from './penalty-rule';
 
 export const MILKY_WAY_RULES: Record<keyof VerdictWeights['milkyWay'], PenaltyRule> = {
+  ridge: {
+    getSeverity: ({ isBehindRidge }) => Number(isBehindRidge),
+    isDisqualifying: ({ isBehindRidge }) => isBehindRidge,
+    formatPenalty: () => 'The core stays behind the ridge',
+  },
   cloud: {
     getSeverity: ({ cloudTotal }) => normalizeValue(cloudTotal, 5, 80),
     formatPenalty: ({ cloudTotal }) =>

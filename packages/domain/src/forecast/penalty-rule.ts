@@ -6,6 +6,8 @@ export type Conditions = Weather & {
   /** Geometric, like the thresholds of the light phases. */
   sunAltitudeDeg: number;
   sunAzimuthDeg: number;
+  /** The sun, or for the Milky Way the core, stays behind the ridge for the whole interval. */
+  isBehindRidge: boolean;
   /** The length of the interval that is judged. */
   durationMs: number;
   units: Units;

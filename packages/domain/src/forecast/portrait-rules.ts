@@ -13,13 +13,15 @@ export const PORTRAIT_RULES: Record<keyof VerdictWeights['portrait'], PenaltyRul
     formatPenalty: (conditions) => `${formatSunAltitude(conditions)} leaves faces dark`,
   },
   harshSun: {
-    getSeverity({ sunAltitudeDeg, cloudTotal }) {
+    getSeverity({ sunAltitudeDeg, cloudTotal, isBehindRidge }) {
+      if (isBehindRidge) return 0;
       const directSunFraction = normalizeValue(cloudTotal, OVERCAST_MIN_CLOUD_PERCENT, 50);
       return normalizeValue(sunAltitudeDeg, 12, 40) * directSunFraction;
     },
     formatPenalty: (conditions) => `${formatSunAltitude(conditions)} casts hard shadows`,
-    formatBenefit({ sunAltitudeDeg, sunAzimuthDeg, cloudTotal, cloudLow }) {
+    formatBenefit({ sunAltitudeDeg, sunAzimuthDeg, cloudTotal, cloudLow, isBehindRidge }) {
       if (sunAltitudeDeg < PHASE_MIN_ALTITUDE_DEG.golden) return null;
+      if (isBehindRidge) return 'The ridge hides the sun, which gives open shade';
       if (cloudTotal >= OVERCAST_MIN_CLOUD_PERCENT)
         return `Cloud ${cloudTotal}% gives soft, even light`;
       if (cloudLow >= BLOCKING_LOW_CLOUD_PERCENT) return `Low cloud ${cloudLow}% softens the light`;
@@ -28,11 +30,13 @@ export const PORTRAIT_RULES: Record<keyof VerdictWeights['portrait'], PenaltyRul
   },
   changingLight: {
     // Worst between a mostly clear sky and an even overcast.
-    getSeverity: ({ cloudTotal }) =>
-      Math.min(
+    getSeverity({ cloudTotal, isBehindRidge }) {
+      if (isBehindRidge) return 0;
+      return Math.min(
         normalizeValue(cloudTotal, 30, 65),
         normalizeValue(cloudTotal, OVERCAST_MIN_CLOUD_PERCENT, 65),
-      ),
+      );
+    },
     formatPenalty: ({ cloudTotal }) => `Cloud ${cloudTotal}% makes the light vary`,
   },
   rain: createRainRule(1, 'wets your subject'),

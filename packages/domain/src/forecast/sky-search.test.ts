@@ -1,9 +1,9 @@
+import { CABO_DA_ROCA } from '../testing/locations';
 import { formatTimeRange } from '../time';
 import { listForecastDays, searchSky } from './sky-search';
 import { matchesSkyType } from './sky-types';
 import { createHours, FAIR_HOUR } from './testing/forecast-hours';
 
-const CABO_DA_ROCA = { lat: 38.7804, lon: -9.4989, timeZone: 'Europe/Lisbon' };
 /** Local midnight, so that the index of a record is its local hour. */
 const START_TIME = '2027-04-09T00:00:00+01:00';
 const CLEAR = { cloudTotal: 0 };

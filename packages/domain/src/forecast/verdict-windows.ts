@@ -1,6 +1,6 @@
 import { findLightWindows, type LightWindow } from '../astronomy';
 import type { GeoLocation } from '../geo';
-import { expandInterval, getMidpointMs, MINUTE_MS, type Interval } from '../time';
+import { expandInterval, getMidpointMs, MINUTE_MS, overlapsInterval, type Interval } from '../time';
 
 /** The golden and blue hour of one morning or evening. At high latitudes, one can be missing. */
 export type VerdictWindow = Interval & {
@@ -31,9 +31,7 @@ export function findVerdictWindows(location: GeoLocation, interval: Interval): V
   const endMs = findWindowAt(interval.endMs)?.endMs ?? interval.endMs;
   // The margin reaches the neighbours of the light windows at both ends.
   const lightWindows = findLightWindows(location, expandInterval({ startMs, endMs }, MINUTE_MS));
-  return groupLightWindows(lightWindows).filter(
-    (group) => group.startMs < interval.endMs && group.endMs > interval.startMs,
-  );
+  return groupLightWindows(lightWindows).filter((group) => overlapsInterval(group, interval));
 }
 
 /** Returns the verdict window that `lightWindow` is a part of. */

@@ -1,13 +1,12 @@
 import { DEFAULT_TREATMENTS, treatmentsSchema } from '@golden-hour/api-contract';
 import fc from 'fast-check';
+import { CABO_DA_ROCA, createRidge, TROMSO } from '../testing/locations';
 import { getLocalDayInterval } from '../time';
 import { getVerdictLabel } from './score-conditions';
 import { createHours } from './testing/forecast-hours';
 import { findVerdictWindows } from './verdict-windows';
 import { computeMomentVerdicts, computeWindowVerdicts } from './verdicts';
 
-const CABO_DA_ROCA = { lat: 38.7804, lon: -9.4989 };
-const TROMSO = { lat: 69.65, lon: 18.96 };
 const NOON_MS = Date.parse('2027-04-09T12:40:00Z');
 /** In UTC: golden hour 18:33–19:25, sunset 19:08, blue hour 19:25–19:36. */
 const [, EVENING] = findVerdictWindows(CABO_DA_ROCA, getLocalDayInterval('2027-04-09', 'utc'));
@@ -155,6 +154,21 @@ describe('computeMomentVerdicts', () => {
     expect([label, reasons[0]]).toEqual([expectedLabel, expectedReason]);
   });
 
+  it.each([
+    [
+      'landscape',
+      ['The ridge keeps the sun off the land', 'High cloud 30% adds texture', 'No rain expected'],
+    ],
+    ['portrait', ['The ridge hides the sun, which gives open shade', 'No rain expected']],
+  ])('gives %s no reason about direct sun behind a ridge', (subject, expectedReasons) => {
+    const location = { ...CABO_DA_ROCA, horizonPoints: createRidge(30, [230, 260, 290]) };
+    const input = { ...createInput({ cloudTotal: 50 }), location };
+
+    const verdicts = computeMomentVerdicts(input, Date.parse('2027-04-09T17:30:00Z'));
+
+    expect(findVerdict(verdicts, subject).reasons).toEqual(expectedReasons);
+  });
+
   it('rules out all but the city at night', () => {
     const verdicts = computeMomentVerdicts(createInput(), Date.parse('2027-04-09T01:00:00Z'));
 
@@ -171,7 +185,7 @@ describe('findVerdictWindows', () => {
     ['polar night', TROMSO, '2027-12-21', ['morning blue', 'midday golden', 'evening blue']],
     ['polar day', TROMSO, '2027-06-21', ['overnight golden', 'overnight golden']],
     ['a day at the pole', { lat: 90, lon: 0 }, '2027-06-21', []],
-  ])('groups the light of %s', (_description, location, isoDate, expected) => {
+  ])('groups the light of %s', (_case, location, isoDate, expected) => {
     const windows = findVerdictWindows(location, getLocalDayInterval(isoDate, 'utc'));
 
     expect(windows.map(formatWindow)).toEqual(expected);

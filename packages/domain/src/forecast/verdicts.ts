@@ -1,7 +1,18 @@
 import type { ForecastHour, VerdictWeights } from '@golden-hour/api-contract';
-import { findRiseSetEvents, getBodyPosition, type LightWindow } from '../astronomy';
-import type { GeoLocation } from '../geo';
-import { expandInterval, getMidpointMs, MINUTE_MS, roundToMinute, type Interval } from '../time';
+import {
+  findRiseSetEvents,
+  getBodyPosition,
+  isOccludedByRidge,
+  type LightWindow,
+} from '../astronomy';
+import type { Direction, GeoLocation } from '../geo';
+import {
+  createCenteredInterval,
+  getMidpointMs,
+  MINUTE_MS,
+  roundToMinute,
+  type Interval,
+} from '../time';
 import type { Units } from '../units';
 import {
   scoreConditions,
@@ -14,7 +25,8 @@ import type { VerdictWindow } from './verdict-windows';
 import { averageWeather } from './weather';
 
 export type VerdictInput = {
-  location: GeoLocation;
+  /** Without `horizonPoints`, the horizon is flat. */
+  location: GeoLocation & { horizonPoints?: readonly Direction[] };
   hours: ForecastHour[];
   weights: VerdictWeights;
   /** Of the figures in the reasons. */
@@ -40,7 +52,7 @@ export const SUBJECT_PHASES: Record<VerdictSubject, LightWindow['phase']> = {
 const MOMENT_MARGIN_MS = 15 * MINUTE_MS;
 
 function getMomentInterval(timeMs: number): Interval {
-  return expandInterval({ startMs: timeMs, endMs: timeMs }, MOMENT_MARGIN_MS);
+  return createCenteredInterval(timeMs, MOMENT_MARGIN_MS);
 }
 
 /** Returns the highest low cloud at a sunrise or sunset in `interval`, or 0 without one. */
@@ -60,7 +72,9 @@ export function rateInterval(
   const weather = averageWeather(input.hours, interval);
   if (!weather) return null;
 
-  const sun = getBodyPosition('sun', input.location, getMidpointMs(interval));
+  const { location } = input;
+  const sun = getBodyPosition('sun', location, getMidpointMs(interval));
+  const skyObject = subject === 'milkyWay' ? 'galacticCore' : 'sun';
   // Low cloud at sunrise or sunset spoils a landscape, even when the rest of the window is clear.
   const minCloudLow = subject === 'landscape' ? getRiseSetLowCloud(input, interval) : 0;
   const conditions = {
@@ -68,6 +82,7 @@ export function rateInterval(
     cloudLow: Math.max(weather.cloudLow, minCloudLow),
     sunAltitudeDeg: sun.geometricAltitudeDeg,
     sunAzimuthDeg: sun.azimuthDeg,
+    isBehindRidge: isOccludedByRidge(skyObject, location, interval, location.horizonPoints),
     durationMs: roundToMinute(interval.endMs) - roundToMinute(interval.startMs),
     units: input.units,
   };

@@ -30,7 +30,7 @@ it('counts no rain before the first record', () => {
 it.each([
   ['leaves unknown fog out of the mean', { 1: { fog: 80 }, 2: { fog: null } }, 80],
   ['keeps wholly unknown fog null', { 1: { fog: null }, 2: { fog: null } }, null],
-])('%s', (_title, fieldsByIndex, expected) => {
+])('%s', (_case, fieldsByIndex, expected) => {
   expect(getWeather('11:00', '12:00', fieldsByIndex).fog).toBe(expected);
 });
 

@@ -3,7 +3,7 @@ import { getAzimuthDifferenceDeg, getBearingDeg, getDestination, getDistanceM } 
 
 const ORIGIN = { lat: 0, lon: 0 };
 const createRange = (min, max) => fc.double({ min, max, noNaN: true });
-const journeys = fc.record({
+const routeArbitrary = fc.record({
   from: fc.record({ lat: createRange(-85, 85), lon: createRange(-180, 180) }),
   bearingDeg: createRange(0, 360),
   distanceM: createRange(5, 300_000),
@@ -26,7 +26,7 @@ it.each([
 });
 
 it('puts a destination at the given distance', () => {
-  const property = fc.property(journeys, ({ from, bearingDeg, distanceM }) => {
+  const property = fc.property(routeArbitrary, ({ from, bearingDeg, distanceM }) => {
     const destination = getDestination(from, bearingDeg, distanceM);
 
     expect(getDistanceM(from, destination)).toBeCloseTo(distanceM, 1);
@@ -36,7 +36,7 @@ it('puts a destination at the given distance', () => {
 });
 
 it('puts a destination on the given bearing', () => {
-  const property = fc.property(journeys, ({ from, bearingDeg, distanceM }) => {
+  const property = fc.property(routeArbitrary, ({ from, bearingDeg, distanceM }) => {
     const destination = getDestination(from, bearingDeg, distanceM);
 
     expect(getAzimuthDifferenceDeg(bearingDeg, getBearingDeg(from, destination))).toBeCloseTo(0);

@@ -5,17 +5,17 @@ import type { GeoLocation } from './schemas';
 const DISTANCE_RESOLUTION_M = 0.01;
 
 /** Returns a GeoJSON position, which has the longitude first. */
-export function toPosition({ lat, lon }: GeoLocation): [number, number] {
+export function convertToPosition({ lat, lon }: GeoLocation): [number, number] {
   return [lon, lat];
 }
 
 export function getDistanceM(from: GeoLocation, to: GeoLocation): number {
-  return getDistance(toPosition(from), toPosition(to), DISTANCE_RESOLUTION_M);
+  return getDistance(convertToPosition(from), convertToPosition(to), DISTANCE_RESOLUTION_M);
 }
 
 /** Returns the azimuth in which `to` is seen from `from`. */
 export function getBearingDeg(from: GeoLocation, to: GeoLocation): number {
-  return getGreatCircleBearing(toPosition(from), toPosition(to));
+  return getGreatCircleBearing(convertToPosition(from), convertToPosition(to));
 }
 
 /** The inverse of `getBearingDeg` and `getDistanceM`. */
@@ -25,6 +25,11 @@ export function getDestination(
   distanceM: number,
 ): GeoLocation {
   // The default radius of this function differs from the one that `getDistance` uses.
-  const destination = computeDestinationPoint(toPosition(from), distanceM, bearingDeg, earthRadius);
+  const destination = computeDestinationPoint(
+    convertToPosition(from),
+    distanceM,
+    bearingDeg,
+    earthRadius,
+  );
   return { lat: destination.latitude, lon: destination.longitude };
 }

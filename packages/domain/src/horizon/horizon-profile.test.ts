@@ -60,7 +60,7 @@ describe('mergeHorizonProfiles', () => {
   it.each([
     ['the scan inside its range', 230, 3],
     ['terrain outside the scan', 100, 10],
-  ])('uses %s', (_description, azimuthDeg, expectedDeg) => {
+  ])('uses %s', (_case, azimuthDeg, expectedDeg) => {
     const points = mergeHorizonProfiles(measuredPoints, terrainPoints);
 
     expect(createHorizonLookup(points)(azimuthDeg)).toBe(expectedDeg);

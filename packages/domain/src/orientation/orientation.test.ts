@@ -9,7 +9,7 @@ function createAttitude(alphaDeg, betaDeg, gammaDeg = 0) {
 }
 
 /** Decomposes Rz(−azimuth)·Rx(90° + pitch)·Rz(roll) into the Euler angles that a sensor reports. */
-function aimCamera(azimuthDeg, pitchDeg, rollDeg) {
+function createCameraAttitude(azimuthDeg, pitchDeg, rollDeg) {
   const [tiltRad, rollRad] = [(90 + pitchDeg) * RADIANS, rollDeg * RADIANS];
   return {
     alphaRad:
@@ -28,7 +28,9 @@ describe('computeDeviceOrientation', () => {
     [70, -90],
     [10, 170],
   ])('keeps the camera direction at pitch %d°, roll %d°', (pitchDeg, rollDeg) => {
-    const { cameraDirection } = computeDeviceOrientation([aimCamera(250, pitchDeg, rollDeg)]);
+    const { cameraDirection } = computeDeviceOrientation([
+      createCameraAttitude(250, pitchDeg, rollDeg),
+    ]);
 
     expect(cameraDirection).toEqual({
       azimuthDeg: expect.closeTo(250),
@@ -41,13 +43,15 @@ describe('computeDeviceOrientation', () => {
   });
 
   it('smooths across north', () => {
-    const attitudes = [358, 2, 359, 3, 1].map((azimuthDeg) => aimCamera(azimuthDeg, 0, 0));
+    const attitudes = [358, 2, 359, 3, 1].map((azimuthDeg) =>
+      createCameraAttitude(azimuthDeg, 0, 0),
+    );
 
     expect(computeDeviceOrientation(attitudes).cameraDirection.azimuthDeg).toBeCloseTo(1);
   });
 
   it('ignores one outlier', () => {
-    const attitudes = [100, 100, 280].map((azimuthDeg) => aimCamera(azimuthDeg, 0, 0));
+    const attitudes = [100, 100, 280].map((azimuthDeg) => createCameraAttitude(azimuthDeg, 0, 0));
 
     expect(computeDeviceOrientation(attitudes).cameraDirection.azimuthDeg).toBeCloseTo(100);
   });
@@ -72,7 +76,7 @@ describe('calibration', () => {
     expect(cameraDirection).toEqual({ azimuthDeg: 4, altitudeDeg: 4 });
   });
 
-  it('rejects an aim far from the body', () => {
+  it('rejects a direction far from the body', () => {
     expect(
       computeCalibrationOffset(
         { azimuthDeg: 90, altitudeDeg: 10 },

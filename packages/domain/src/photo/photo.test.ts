@@ -1,6 +1,6 @@
 import { encodeExif } from '@golden-hour/dev-mobile/fakes/exif';
 import fc from 'fast-check';
-import { createMutationArbitrary } from '../testing/mutations';
+import { createMutationArbitrary } from '../testing/arbitraries';
 import { resolveCaptureTime } from './capture-time';
 import { computePhotoLight, resolvePhotoCapture } from './photo-capture';
 import { readPhotoMetadata } from './photo-metadata';
@@ -184,7 +184,7 @@ describe('estimateWarmthK', () => {
     ['saturated red', [255, 0, 0], 2000],
     ['saturated blue', [0, 0, 255], 12000],
     ['black', [0, 0, 0], null],
-  ])('estimates %s', (_name, rgb, expectedK) => {
+  ])('estimates %s', (_case, rgb, expectedK) => {
     expect(estimateWarmthK({ width: 1, height: 1, data: Uint8Array.of(...rgb, 255) })).toBe(
       expectedK,
     );

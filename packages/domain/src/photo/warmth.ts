@@ -1,5 +1,5 @@
 import { clampValue } from '../geo';
-import { readLinearChannel, type RgbaImage } from '../image';
+import { computeLuminance, readLinearChannel, type RgbaImage } from '../image';
 
 // McCamy's formula (1992) is monotonic between these slopes, which are 12,000 K and 2,000 K.
 const MIN_SLOPE = -0.686;
@@ -19,7 +19,7 @@ export function estimateWarmthK(image: RgbaImage): number | null {
   const [red, green, blue] = [sumChannel(image, 0), sumChannel(image, 1), sumChannel(image, 2)];
   // Linear sRGB to CIE XYZ.
   const x = 0.4124 * red + 0.3576 * green + 0.1805 * blue;
-  const y = 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+  const y = computeLuminance({ red, green, blue });
   const z = 0.0193 * red + 0.1192 * green + 0.9505 * blue;
   const total = x + y + z;
   if (total === 0) return null;

@@ -22,7 +22,7 @@ describe.each(['soft', 'dramatic'])('following the instructions for %s light', (
     ['under a sun that barely gives 4:1', { sunToSkyRatio: 4.6 }],
     ['with turns 30% too small', { turnGain: 0.7 }],
     ['with turns 40% too large', { turnGain: 1.4 }],
-  ])('%s', (_, options) => {
+  ])('%s', (_case, options) => {
     let runs;
     beforeAll(() => {
       runs = followFromEveryHeading({ look, ...options });
@@ -57,7 +57,7 @@ describe('following the instructions for an unattainable dramatic look', () => {
     ['cloud without a compass', 0, null],
     ['a hazy sun', 2, 0],
     ['a hazy sun without a compass', 2, null],
-  ])('ends in flat light under %s', (_, sunToSkyRatio, compassErrorDeg) => {
+  ])('ends in flat light under %s', (_case, sunToSkyRatio, compassErrorDeg) => {
     const runs = followFromEveryHeading({ look: 'dramatic', sunToSkyRatio, compassErrorDeg });
 
     expect(listOutcomes(runs)).toEqual(['flatLight']);
@@ -95,7 +95,7 @@ describe.each([
   ['clockwise across north', 320, 30, 'left'],
   ['anticlockwise across north', 50, 345, 'right'],
   ['from the opposite side', 91, 270, 'left'],
-])('the backlight walk %s', (_, startHeadingDeg, sunAzimuthDeg, expectedSide) => {
+])('the backlight walk %s', (_case, startHeadingDeg, sunAzimuthDeg, expectedSide) => {
   const steps = followArrow(startHeadingDeg, sunAzimuthDeg);
 
   it('ends with the sun within 10° behind the subject', () => {

@@ -1,6 +1,7 @@
 import { estimateExposureValue, findNextSuitableTime, isOvercastAt } from '.';
 import { computeExposureValue } from '../exposure';
 import { createHours } from '../forecast/testing/forecast-hours';
+import { LONDON } from '../testing/locations';
 import { coachScene, followTurns } from './testing/simulation';
 
 const NOON_SUN = { azimuthDeg: 180, altitudeDeg: 65 };
@@ -78,14 +79,14 @@ describe('the instruction', () => {
       { look: 'backlight', headingDeg: 270, isOvercast: true },
       'takeShot',
     ],
-  ])('handles %s', (_, scene, expectedKind) => {
+  ])('handles %s', (_case, scene, expectedKind) => {
     expect(coachScene(scene).instruction.kind).toBe(expectedKind);
   });
 
   it.each([
     ['repeats the call for shade in full sun', 1 / 8000, 'overheadSun'],
     ['accepts light from above after a move to the shade', 1 / 500, 'takeShot'],
-  ])('%s', (_, ExposureTime, expectedKind) => {
+  ])('%s', (_case, ExposureTime, expectedKind) => {
     const exif = { ISOSpeedRatings: 100, FNumber: 2, ExposureTime };
     const { history } = coachScene({ sun: NOON_SUN });
 
@@ -128,7 +129,7 @@ describe('the exposure', () => {
     ['cloud', { sunToSkyRatio: 0 }],
     ['side light', { headingDeg: 0 }],
     ['backlight', { headingDeg: 270 }],
-  ])('of dark skin equals that of light skin in %s', (_, scene) => {
+  ])('of dark skin equals that of light skin in %s', (_case, scene) => {
     expect(coachScene({ ...scene, skin: 'dark' }).exposure).toEqual(
       coachScene({ ...scene, skin: 'light' }).exposure,
     );
@@ -169,7 +170,6 @@ describe('the exposure', () => {
 });
 
 describe('findNextSuitableTime', () => {
-  const LONDON = { lat: 51.5, lon: -0.12 };
   const CLEARING_AT_18_UTC = createHours(
     '2027-06-21T00:00Z',
     24,
@@ -192,7 +192,7 @@ describe('findNextSuitableTime', () => {
     ['at night', '2027-06-21T00:00Z', /^2027-06-21T03:4/],
     ['at noon', '2027-06-21T12:00Z', /^2027-06-21T16:4/],
     ['during a period that turned out flat', '2027-06-21T18:00Z', /^2027-06-22T03:4/],
-  ])('finds the next backlight %s', (_, now, expectedStart) => {
+  ])('finds the next backlight %s', (_case, now, expectedStart) => {
     expect(findTime('backlight', now).start).toMatch(expectedStart);
   });
 

@@ -74,7 +74,7 @@ describe('selectFace', () => {
     ['a face over the left edge', [createFace({ x: -5 })], 'faceCropped'],
     ['a face over the bottom edge', [createFace({ y: 1600 })], 'faceCropped'],
     ['a profile', [createFace({}, -60)], 'faceTurned'],
-  ])('classifies %s', (_, faces, expectedStatus) => {
+  ])('classifies %s', (_case, faces, expectedStatus) => {
     expect(selectFace(faces, { width: 1280, height: 1707 }).status).toBe(expectedStatus);
   });
 });
@@ -123,7 +123,7 @@ describe('measureStill', () => {
   it.each([
     ['Android', 400],
     ['iOS', [400]],
-  ])('reads the exposure tags of %s', (_, ISOSpeedRatings) => {
+  ])('reads the exposure tags of %s', (_case, ISOSpeedRatings) => {
     const exif = { ISOSpeedRatings, FNumber: 2, ExposureTime: 1 / 1024 };
 
     expect(measureStill({ ...createStill(), exif }).exposureValue).toBe(10);
@@ -144,7 +144,7 @@ describe('measureStill', () => {
     ['the Android tag', { FocalLengthIn35mmFilm: 52 }, { width: 1280, height: 1707 }, 4.1],
     ['the iOS tag', { FocalLenIn35mmFilm: 52 }, { width: 1280, height: 1707 }, 4.1],
     ['a square crop', {}, { width: 1280, height: 1280 }, 2.05],
-  ])('estimates the distance of a 100 px face with %s', (_, exif, size, expectedM) => {
+  ])('estimates the distance of a 100 px face with %s', (_case, exif, size, expectedM) => {
     const still = { ...createStill(), exif, size, faces: [createFace({ width: 100 })] };
 
     expect(measureStill(still).subject.distanceM).toBeCloseTo(expectedM, 1);

@@ -10,7 +10,7 @@ import {
   type LightPhase,
   type ObserverLocation,
 } from '../astronomy';
-import { expandInterval, MINUTE_MS, type Interval } from '../time';
+import { createCenteredInterval, MINUTE_MS, type Interval } from '../time';
 import { RISE_SET_EVENTS, type ReminderEvent } from './reminder';
 
 /** `riseSet` is null unless the event is a rise or a set. */
@@ -69,7 +69,7 @@ const PHASE_EVENTS: Record<LightPhase, Record<'morning' | 'evening', ReminderEve
 
 /** Returns the rise or set at `timeMs`, or else the event that is closest to the light then. */
 export function suggestReminderEvent(location: ObserverLocation, timeMs: number): ReminderEvent {
-  const moment = expandInterval({ startMs: timeMs, endMs: timeMs }, MINUTE_MS);
+  const moment = createCenteredInterval(timeMs, MINUTE_MS);
   const riseSetEvent = RISE_SET_EVENTS.find(
     (event) => findEventTimes(event, location, moment).length > 0,
   );

@@ -1,14 +1,15 @@
 import fc from 'fast-check';
+import { CABO_DA_ROCA } from '../testing/locations';
 import { DAY_MS } from '../time';
 import { suggestReminderEvent } from './event-times';
 import { findNextOccurrences, findOccurrences } from './occurrences';
 import { REMINDER_EVENTS, reminderSchema } from './reminder';
-import { CABO_DA_ROCA, SUNSET_REMINDER } from './testing/samples';
+import { SUNSET_REMINDER } from './testing/samples';
 
 const listFireTimes = (occurrences) => occurrences.map(({ fireAtMs }) => fireAtMs);
 
 it('finds the same occurrences in steps as in one search', () => {
-  const queries = fc.record({
+  const queryArbitrary = fc.record({
     event: fc.constantFrom(...REMINDER_EVENTS),
     offsetMin: fc.integer({ min: -120, max: 60 }),
     lat: fc.integer({ min: -89, max: 89 }),
@@ -17,7 +18,7 @@ it('finds the same occurrences in steps as in one search', () => {
   });
 
   fc.assert(
-    fc.property(queries, ({ lat, lon, nowMs, ...rule }) => {
+    fc.property(queryArbitrary, ({ lat, lon, nowMs, ...rule }) => {
       const location = { ...CABO_DA_ROCA, lat, lon };
       const year = { startMs: nowMs + 1, endMs: nowMs + 366 * DAY_MS };
 

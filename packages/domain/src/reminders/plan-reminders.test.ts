@@ -1,10 +1,12 @@
 import { findEnclosingLightPhase } from '../astronomy';
-import { CABO_DA_ROCA, planSample, RIDGE_LOCATION, TROMSO } from './testing/samples';
+import { CABO_DA_ROCA, RIDGE_LOCATION, TROMSO } from '../testing/locations';
+import { planSample } from './testing/samples';
 
 function getFirstFireTime(options) {
   return new Date(planSample(options).notifications[0].fireAtMs).toISOString().slice(0, 16);
 }
 
+// The expected times are from astronomy-engine's own searches.
 describe('firing times', () => {
   it.each([
     ['blueStartAM', '2027-04-10T05:42'],
@@ -41,12 +43,12 @@ describe('firing times', () => {
     ['a disabled reminder', { enabled: false }],
     ['an event that never occurs', { event: 'mwStart', location: TROMSO }],
     ['no reminders', { reminderCount: 0 }],
-  ])('plans nothing for %s', (_name, options) => {
+  ])('plans nothing for %s', (_case, options) => {
     expect(planSample(options).notifications).toEqual([]);
   });
 });
 
-describe('faults of other planners', () => {
+describe('edge cases', () => {
   it.each([1, 20, 200])('stays below the iOS limit of 64 with %d reminders', (reminderCount) => {
     expect(planSample({ reminderCount }).notifications).toHaveLength(61);
   });
@@ -123,16 +125,18 @@ describe('content', () => {
   });
 
   it.each([
-    [{}, 'Cabo da Roca · 20:09 · 281° W'],
+    ['a sunset', {}, 'Cabo da Roca · 20:09 · 281° W'],
     [
+      'another time zone',
       { event: 'goldenStartPM', deviceTimeZone: 'Asia/Tokyo' },
       'Cabo da Roca · 19:33 Lisbon time (UTC+1)',
     ],
     [
+      'a ridge',
       { location: RIDGE_LOCATION },
       'Cabo da Roca · 19:41 · 276° W\nBehind the ridge · 20:09 on a flat horizon',
     ],
-  ])('writes body %#', (options, expectedBody) => {
+  ])('writes the body for %s', (_case, options, expectedBody) => {
     expect(planSample(options).notifications[0].body).toBe(expectedBody);
   });
 

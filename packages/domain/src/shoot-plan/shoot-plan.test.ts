@@ -1,13 +1,7 @@
+import { CABO_DA_ROCA } from '../testing/locations';
 import { createCalendarEvent, createMomentPlan, formatShootPlan } from './shoot-plan';
 
-const CABO_DA_ROCA = {
-  name: 'Cabo da Roca',
-  lat: 38.7804,
-  lon: -9.4989,
-  timeZone: 'Europe/Lisbon',
-};
-
-it('formats a plan with everything that a client needs', () => {
+it('formats the plan of a moment', () => {
   const plan = createMomentPlan(CABO_DA_ROCA, Date.parse('2027-04-09T18:59Z'));
 
   expect(formatShootPlan(plan, true).split('\n')).toEqual([

@@ -33,7 +33,7 @@ const MAX_EVENT_MS = 3 * HOUR_MS;
 const SESSION_MS = HOUR_MS;
 const MIN_EVENT_MS = 15 * MINUTE_MS;
 /** About a metre, which an alignment needs. */
-const COORDINATE_DIGITS = 5;
+const COORDINATE_FRACTION_DIGITS = 5;
 
 /** Returns the plan for the light at `timeMs`. */
 export function createMomentPlan(location: ShootPlan['location'], timeMs: number): ShootPlan {
@@ -57,8 +57,8 @@ export function formatShootPlan(plan: ShootPlan, uses24HourClock: boolean): stri
     `${formatDate(timeMs, timeZone, 'full')}, ${formatTime(timeMs, timeFormat)}, ${formatTimeZone(timeZone, timeMs)}`,
     `Window: ${formatTimeRange(interval, timeFormat)}`,
     directionText,
-    formatCoordinates(location, COORDINATE_DIGITS),
-    `https://www.openstreetmap.org/?mlat=${lat.toFixed(COORDINATE_DIGITS)}&mlon=${lon.toFixed(COORDINATE_DIGITS)}`,
+    formatCoordinates(location, COORDINATE_FRACTION_DIGITS),
+    `https://www.openstreetmap.org/?mlat=${lat.toFixed(COORDINATE_FRACTION_DIGITS)}&mlon=${lon.toFixed(COORDINATE_FRACTION_DIGITS)}`,
   ].join('\n');
 }
 
@@ -73,7 +73,7 @@ export function createCalendarEvent(plan: ShootPlan, uses24HourClock: boolean): 
       ? startMs + SESSION_MS
       : Math.max(startMs + MIN_EVENT_MS, roundToMinute(interval.endMs)),
     timeZone: location.timeZone,
-    locationText: formatCoordinates(location, COORDINATE_DIGITS),
+    locationText: formatCoordinates(location, COORDINATE_FRACTION_DIGITS),
     notes: formatShootPlan(plan, uses24HourClock),
   };
 }

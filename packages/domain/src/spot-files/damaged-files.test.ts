@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { z } from 'zod';
 import { parseSpotFile, serializeGpx, serializeKml, SpotFileError } from '.';
-import { createMutationArbitrary } from '../testing/mutations';
+import { createMutationArbitrary } from '../testing/arbitraries';
 
 const SPOT = {
   name: 'Höhbalmen & hut',

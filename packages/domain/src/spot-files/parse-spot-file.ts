@@ -6,7 +6,7 @@ import type { RawPoint } from './point-fields';
 import { reportProgress, type ProgressOptions } from './progress';
 import { SpotFileError } from './spot-file-error';
 import { isZipArchive, unzipDocuments } from './unzip-documents';
-import { shortenName, validatePoint, type ImportedSpot, type SkipReason } from './validate-point';
+import { truncateName, validatePoint, type ImportedSpot, type SkipReason } from './validate-point';
 
 /** `name` is empty for an unnamed point. */
 export type SkippedPoint = { name: string; reason: SkipReason };
@@ -40,7 +40,7 @@ function addPoint(file: SpotFile, point: RawPoint): void {
   if (pointCount === MAX_POINT_COUNT) throw new SpotFileError('tooManyPoints');
   const result = validatePoint(point);
   if (result.kind === 'skipped') {
-    file.skippedPoints.push({ name: shortenName(point.name), reason: result.reason });
+    file.skippedPoints.push({ name: truncateName(point.name), reason: result.reason });
     file.skippedCount += 1;
     return;
   }

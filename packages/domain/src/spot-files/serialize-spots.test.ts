@@ -12,7 +12,7 @@ const SPOT = {
 };
 
 const createDegrees = (max) => fc.integer({ min: -max * 1e7, max: max * 1e7 }).map((n) => n / 1e7);
-const spots = fc.record({
+const spotArbitrary = fc.record({
   name: fc.stringMatching(/^[!-~é山]{1,60}$/),
   lat: createDegrees(90),
   lon: createDegrees(180),
@@ -26,7 +26,7 @@ describe.each([
   ['KML', serializeKml],
 ])('%s export', (_format, serializeSpots) => {
   it('keeps every field through an import', async () => {
-    const property = fc.asyncProperty(fc.array(spots), async (expected) => {
+    const property = fc.asyncProperty(fc.array(spotArbitrary), async (expected) => {
       expect((await parseText(serializeSpots(expected))).spots).toEqual(expected);
     });
 

@@ -47,7 +47,7 @@ function getKmlElevation(altitude: string | undefined, altitudeMode = ''): strin
 }
 
 /** Shortens `text` to a valid spot name. Returns '' when it is blank. */
-export function shortenName(text = ''): string {
+export function truncateName(text = ''): string {
   const name = normalizeSpotName(text);
   if (name.length <= MAX_SPOT_NAME_LENGTH) return name;
   const splitSurrogatePair = /[\ud800-\udbff]$/;
@@ -65,7 +65,7 @@ function validateFields(point: RawPoint): ValidatedPoint {
   const isInRange = geoLocationSchema.safeParse({ lat, lon }).success;
   if (!isInRange) return { kind: 'skipped', reason: 'outOfRange' };
 
-  const name = shortenName(point.name) || formatCoordinates({ lat, lon });
+  const name = truncateName(point.name) || formatCoordinates({ lat, lon });
   const elevationM = parseNumber(point.elevation, ELEVATION_RULES);
   const facingAzimuthDeg = parseNumber(point.facingAzimuthDeg, AZIMUTH_RULES);
   const timeZoneText = point.timeZone?.trim();

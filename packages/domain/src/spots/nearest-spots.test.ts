@@ -10,11 +10,11 @@ it('finds the nearest spot across the antimeridian', () => {
 });
 
 it('agrees with a full sort by distance', () => {
-  const locations = fc.record({
+  const locationArbitrary = fc.record({
     lat: fc.integer({ min: -90, max: 90 }),
     lon: fc.integer({ min: -180, max: 180 }),
   });
-  const property = fc.property(fc.array(locations), locations, (spots, origin) => {
+  const property = fc.property(fc.array(locationArbitrary), locationArbitrary, (spots, origin) => {
     const listDistances = (nearest) => nearest.map((spot) => getDistanceM(origin, spot));
 
     expect(listDistances(findNearestSpots(spots, origin, 3))).toEqual(

@@ -1,5 +1,5 @@
 import { formatDate } from './format-time';
-import { addDays, getLocalDate } from './local-days';
+import { addDays, getLocalDate, isSameYear } from './local-days';
 
 /** "Today", "Tomorrow", "Mon 12 Apr" or, in another year, "Sat 15 Jan 2028" */
 export function formatRelativeDate(timeMs: number, nowMs: number, timeZone: string): string {
@@ -7,6 +7,5 @@ export function formatRelativeDate(timeMs: number, nowMs: number, timeZone: stri
   const todayIsoDate = getLocalDate(nowMs, timeZone);
   if (isoDate === todayIsoDate) return 'Today';
   if (isoDate === addDays(todayIsoDate, 1)) return 'Tomorrow';
-  const isThisYear = isoDate.slice(0, 4) === todayIsoDate.slice(0, 4);
-  return formatDate(timeMs, timeZone, isThisYear ? 'weekday' : 'full');
+  return formatDate(timeMs, timeZone, isSameYear(isoDate, todayIsoDate) ? 'weekday' : 'full');
 }

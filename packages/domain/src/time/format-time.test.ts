@@ -6,11 +6,10 @@ import {
   formatTimeRange,
   formatTimeZone,
 } from '.';
+import { parseInterval } from '../testing/times';
 
 const LISBON_24_HOUR = { timeZone: 'Europe/Lisbon', uses24HourClock: true };
 const LISBON_12_HOUR = { timeZone: 'Europe/Lisbon', uses24HourClock: false };
-
-const parseInterval = (start, end) => ({ startMs: Date.parse(start), endMs: Date.parse(end) });
 
 it.each([
   ['2027-04-09T18:33:29Z', LISBON_24_HOUR, '19:33'],

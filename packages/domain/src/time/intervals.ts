@@ -5,6 +5,10 @@ export function containsTime({ startMs, endMs }: Interval, timeMs: number): bool
   return startMs <= timeMs && timeMs < endMs;
 }
 
+export function overlapsInterval(first: Interval, second: Interval): boolean {
+  return first.startMs < second.endMs && second.startMs < first.endMs;
+}
+
 export function getMidpointMs({ startMs, endMs }: Interval): number {
   return Math.round((startMs + endMs) / 2);
 }

@@ -33,7 +33,7 @@ describe('getLocalDayInterval', () => {
       '2024-11-03T04:00Z',
       '2024-11-04T05:00Z',
     ],
-  ])('spans %s', (_description, isoDate, timeZone, expectedStart, expectedEnd) => {
+  ])('spans %s', (_case, isoDate, timeZone, expectedStart, expectedEnd) => {
     expect(getLocalDayInterval(isoDate, timeZone)).toEqual({
       startMs: Date.parse(expectedStart),
       endMs: Date.parse(expectedEnd),

@@ -18,6 +18,14 @@ export function addDays(isoDate: string, dayCount: number): string {
   return parseLocalDateTime(isoDate, 'utc').plus({ days: dayCount }).toISODate();
 }
 
+export function getDayOfMonth(isoDate: string): number {
+  return new Date(isoDate).getUTCDate();
+}
+
+export function isSameYear(firstIsoDate: string, secondIsoDate: string): boolean {
+  return firstIsoDate.slice(0, 4) === secondIsoDate.slice(0, 4);
+}
+
 function getDayStartMs(isoDate: string, timeZone: string): number {
   // Where clocks go back at 01:00, as in Cuba and the Azores, midnight occurs twice.
   const midnights = parseLocalDateTime(isoDate, timeZone).getPossibleOffsets();

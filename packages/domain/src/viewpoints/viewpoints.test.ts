@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { findAlignments } from '../astronomy';
-import { bodyArbitrary, timeArbitrary } from '../astronomy/testing/reference-scan';
 import { measureSightLine } from '../geo';
+import { bodyArbitrary, timeArbitrary } from '../testing/arbitraries';
 import { DAY_MS, expandInterval, getLocalDayInterval } from '../time';
 import { getSubjectAltitudeDeg, getSubjectDirection } from './subject';
 import { computeViewpoint, findSubjectCrossings } from './viewpoints';

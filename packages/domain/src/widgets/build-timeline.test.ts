@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { applyOwnedPlans, createTrialEntitlement } from '../entitlement';
 import { createHours } from '../forecast/testing/forecast-hours';
-import { CABO_DA_ROCA, RIDGE_LOCATION, TROMSO } from '../reminders/testing/samples';
+import { CABO_DA_ROCA, RIDGE_LOCATION, TROMSO } from '../testing/locations';
 import { canStartCountdown, findCountdown, findTimelineEntry } from './read-timeline';
 import { buildSampleTimeline, SAMPLE_NOW } from './testing/sample-timeline';
 import { widgetTimelineSchema } from './timeline-schema';
@@ -152,7 +152,7 @@ describe('timeline', () => {
     expect(Buffer.byteLength(JSON.stringify(buildSampleTimeline(input)))).toBeLessThan(64_000);
   });
 
-  const timelines = fc
+  const timelineArbitrary = fc
     .record({
       lat: fc.integer({ min: -90, max: 90 }),
       lon: fc.integer({ min: -180, max: 180 }),
@@ -170,7 +170,7 @@ describe('timeline', () => {
 
   it('has no gap between entries anywhere on Earth', () => {
     fc.assert(
-      fc.property(timelines, ({ entries, finalEntry }) => {
+      fc.property(timelineArbitrary, ({ entries, finalEntry }) => {
         const startsMs = [...entries.slice(1), finalEntry].map(({ startMs }) => startMs);
 
         expect(entries.map(({ endMs }) => endMs)).toEqual(startsMs);
@@ -181,7 +181,7 @@ describe('timeline', () => {
 
   it('conforms to its schema anywhere on Earth', () => {
     fc.assert(
-      fc.property(timelines, (timeline) => {
+      fc.property(timelineArbitrary, (timeline) => {
         expect(widgetTimelineSchema.parse(timeline)).toStrictEqual(timeline);
       }),
       { seed: 8, numRuns: 20 },

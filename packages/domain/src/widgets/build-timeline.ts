@@ -11,12 +11,13 @@ import {
   getLocalDate,
   getLocalDayInterval,
   intersectIntervals,
+  overlapsInterval,
   roundToMinute,
   type Interval,
 } from '../time';
 import { createFinalEntry } from './final-entry';
 import { listTimelineLightWindows } from './light-windows';
-import { describeSun, listSunPeriods, type SunPeriod } from './sun-periods';
+import { createTimelineSun, listSunPeriods, type SunPeriod } from './sun-periods';
 import {
   TIMELINE_VERSION,
   type TimelineDay,
@@ -58,7 +59,7 @@ function createEntry(
   { startMs, endMs }: Interval,
   phaseName: string,
 ): TimelineEntry {
-  const sun = describeSun(sources.sunPeriods, startMs, sources.location.timeZone);
+  const sun = createTimelineSun(sources.sunPeriods, startMs, sources.location.timeZone);
   const window = sources.lightWindows.find(
     (candidate) => candidate.endMs > startMs && candidate.verdict?.label !== 'skip',
   );
@@ -77,7 +78,7 @@ function listDayEntries(sources: Sources, day: Interval): TimelineEntry[] {
   });
 }
 
-function describeDay({ sunPeriods, lightWindows }: Sources, day: Interval): TimelineDay {
+function createTimelineDay({ sunPeriods, lightWindows }: Sources, day: Interval): TimelineDay {
   const risesAndSets = sunPeriods
     .filter(({ endMs }) => containsTime(day, endMs))
     .map(({ endMs, isUp, timeText }) => ({
@@ -85,9 +86,7 @@ function describeDay({ sunPeriods, lightWindows }: Sources, day: Interval): Time
       name: isUp ? 'Sunset' : 'Sunrise',
       timeText,
     }));
-  const windows = lightWindows.filter(
-    ({ startMs, endMs }) => startMs < day.endMs && endMs > day.startMs,
-  );
+  const windows = lightWindows.filter((window) => overlapsInterval(window, day));
   const times = [...windows, ...risesAndSets]
     .sort((first, second) => first.startMs - second.startMs)
     .map(({ name, timeText }) => ({ name, timeText }));
@@ -126,7 +125,7 @@ export function buildWidgetTimeline(input: TimelineInput): WidgetTimeline {
     locationText: formatLocation(input),
     entries: days.flatMap((day) => listDayEntries(sources, day)).filter(isBeforeFinalEntry),
     finalEntry,
-    days: days.filter(isBeforeFinalEntry).map((day) => describeDay(sources, day)),
+    days: days.filter(isBeforeFinalEntry).map((day) => createTimelineDay(sources, day)),
     lightWindows: sources.lightWindows.filter(isBeforeFinalEntry),
   };
 }

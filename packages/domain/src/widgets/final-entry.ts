@@ -17,6 +17,6 @@ export function createFinalEntry(entitlement: Entitlement, days: Interval[]): Ti
 
   // A purchase only awaits its next verification. Each one moves `accessEndMs`, so the entry waits
   // for the end of that day: otherwise every return to the app would change the timeline.
-  const lapseDay = days.find((day) => containsTime(day, accessEndMs));
-  return { startMs: lapseDay?.endMs ?? accessEndMs, ...OPEN_APP_NOTICE };
+  const expiryDay = days.find((day) => containsTime(day, accessEndMs));
+  return { startMs: expiryDay?.endMs ?? accessEndMs, ...OPEN_APP_NOTICE };
 }

@@ -13,7 +13,7 @@ import {
 import { formatTimeRange, roundToMinute, type Interval, type TimeFormat } from '../time';
 import type { TimelineLightWindow } from './timeline-schema';
 
-function describeBestVerdict(
+function findBestVerdict(
   input: VerdictInput,
   lightWindow: LightWindow,
 ): TimelineLightWindow['verdict'] {
@@ -35,7 +35,7 @@ export function listTimelineLightWindows(
   const searchedUntilMs = Math.max(interval.endMs, lightWindows.at(-1)?.endMs ?? -Infinity);
   return [...lightWindows, findNextLightWindow(input.location, searchedUntilMs)].map(
     (lightWindow) => {
-      const verdict = describeBestVerdict(input, lightWindow);
+      const verdict = findBestVerdict(input, lightWindow);
       return {
         startMs: roundToMinute(lightWindow.startMs),
         endMs: roundToMinute(lightWindow.endMs),

@@ -56,7 +56,7 @@ export function listSunPeriods(
 }
 
 /** Describes the period of `sunPeriods` that contains `timeMs`. */
-export function describeSun(
+export function createTimelineSun(
   sunPeriods: SunPeriod[],
   timeMs: number,
   timeZone: string,

@@ -1,8 +1,12 @@
-import { getAzimuthDifferenceDeg, toPosition, type GeoLocation } from '@golden-hour/domain/geo';
+import {
+  getAzimuthDifferenceDeg,
+  convertToPosition,
+  type GeoLocation,
+} from '@golden-hour/domain/geo';
 import type { MapLine, MapMarker, MapPin } from '../../services/map-view';
 
 function createPoint(location: GeoLocation, properties: object): GeoJSON.Feature {
-  const geometry = { type: 'Point' as const, coordinates: toPosition(location) };
+  const geometry = { type: 'Point' as const, coordinates: convertToPosition(location) };
   return { type: 'Feature', geometry, properties };
 }
 

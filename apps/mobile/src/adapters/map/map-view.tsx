@@ -1,4 +1,4 @@
-import { getAzimuthDifferenceDeg, toPosition } from '@golden-hour/domain/geo';
+import { getAzimuthDifferenceDeg, convertToPosition } from '@golden-hour/domain/geo';
 import {
   Camera,
   GeoJSONSource,
@@ -42,7 +42,7 @@ export function NativeMapView({
 }: MapViewProps): ReactElement {
   const colors = useColors();
   const themeName = useThemeName();
-  const center = useMemo(() => toPosition({ lat, lon }), [lat, lon]);
+  const center = useMemo(() => convertToPosition({ lat, lon }), [lat, lon]);
   const markersJson = useMemo(() => serializeMarkers(markers), [markers]);
   const outlinePaint = { 'circle-stroke-color': colors.surface, 'circle-stroke-width': 2 };
   const labelPaint = {

@@ -22,7 +22,7 @@ type FilterStackListProps = {
 
 /** The scrolling body of a screen that lists, renames and deletes the saved filter stacks. */
 export function FilterStackList({ header, onSelect }: FilterStackListProps): ReactElement {
-  const { rows, invalidRowCount } = useTable(filterStacksTable);
+  const { rows, invalidRowIds } = useTable(filterStacksTable);
   const [renamedStack, setRenamedStack] = useState<FilterStack | null>(null);
   const stacks = useMemo(() => [...rows].sort(compareStrength), [rows]);
   return (
@@ -37,7 +37,11 @@ export function FilterStackList({ header, onSelect }: FilterStackListProps): Rea
           <>
             {header}
             <SectionTitle>Saved stacks</SectionTitle>
-            <InvalidRowsNotice invalidRowCount={invalidRowCount} itemName="filter stack" />
+            <InvalidRowsNotice
+              rowIds={invalidRowIds}
+              itemName="filter stack"
+              deleteRows={filterStacksTable.deleteRows}
+            />
           </>
         }
         footer={

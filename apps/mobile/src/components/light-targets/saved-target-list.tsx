@@ -70,11 +70,15 @@ function SavedTargetRow({ target }: { target: LightTarget }): ReactElement {
 
 /** The targets of one spot, or of all spots without a `spotId`. */
 export function SavedTargetList({ spotId }: { spotId?: string }): ReactElement {
-  const { rows, invalidRowCount } = useTable(lightTargetsTable);
+  const { rows, invalidRowIds } = useTable(lightTargetsTable);
   const targets = rows.filter((target) => spotId === undefined || target.spotId === spotId);
   return (
     <>
-      <InvalidRowsNotice invalidRowCount={invalidRowCount} itemName="target" />
+      <InvalidRowsNotice
+        rowIds={invalidRowIds}
+        itemName="target"
+        deleteRows={lightTargetsTable.deleteRows}
+      />
       {targets.length > 0 && (
         <ListSection title="Saved targets">
           {targets.map((target) => (

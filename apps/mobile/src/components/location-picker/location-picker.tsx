@@ -5,6 +5,7 @@ import { useSpotSearch } from '../../hooks/use-spot-search';
 import type { PositionFailure } from '../../services/geolocation';
 import { createSpotSelection } from '../../store/planning-location';
 import { lastLocationSetting, unitsSetting, type LocationSelection } from '../../store/schema';
+import { deleteSpots } from '../../store/spots';
 import { useSetting } from '../../store/store-hooks';
 import { ListRow } from '../../ui/list-row';
 import { SectionTitle } from '../../ui/list-section';
@@ -34,7 +35,7 @@ export function LocationPicker({
   const [units] = useSetting(unitsSetting);
   const [isMapOpen, setIsMapOpen] = useState(false);
   const [queryText, setQueryText] = useState('');
-  const { spots, invalidRowCount } = useSpotSearch(queryText, lastLocation);
+  const { spots, invalidRowIds } = useSpotSearch(queryText, lastLocation);
 
   function selectLocation(selection: LocationSelection): void {
     onSelect(selection);
@@ -77,7 +78,9 @@ export function LocationPicker({
             onPress={() => selectLocation(createSpotSelection(spot))}
           />
         )}
-        footer={<InvalidRowsNotice invalidRowCount={invalidRowCount} itemName="spot" />}
+        footer={
+          <InvalidRowsNotice rowIds={invalidRowIds} itemName="spot" deleteRows={deleteSpots} />
+        }
       />
     </Sheet>
   );

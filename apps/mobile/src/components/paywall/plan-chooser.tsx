@@ -24,11 +24,11 @@ function formatRenewalTerms(offer: PlanOffer): string {
 export function PlanChooser({ offers }: { offers: PlanOffer[] }): ReactElement {
   const services = useServices();
   const openedStore = useOpenedStore();
-  const [chosenPlan, setChosenPlan] = useState<PaidPlan | null>(null);
+  const [selectedPlan, setSelectedPlan] = useState<PaidPlan | null>(null);
   const sortedOffers = DISPLAY_ORDER.flatMap((plan) =>
     offers.filter((offer) => offer.plan === plan),
   );
-  const selectedOffer = offers.find(({ plan }) => plan === chosenPlan) ?? sortedOffers[0];
+  const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? sortedOffers[0];
 
   const purchase = useSWRMutation<PurchaseOutcome, Error, string, PaidPlan>(
     'purchase',
@@ -48,7 +48,7 @@ export function PlanChooser({ offers }: { offers: PlanOffer[] }): ReactElement {
             key={offer.plan}
             offer={offer}
             isSelected={offer === selectedOffer}
-            onSelect={() => setChosenPlan(offer.plan)}
+            onSelect={() => setSelectedPlan(offer.plan)}
           />
         ))}
       </Column>

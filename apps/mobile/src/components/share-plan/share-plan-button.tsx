@@ -1,7 +1,7 @@
 import type { ShootPlan } from '@golden-hour/domain/shoot-plan';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
-import { hasOwnName } from '../../store/planning-location';
+import { hasCustomName } from '../../store/planning-location';
 import { Button, IconButton } from '../../ui/button';
 import { SharePlanSheet } from './share-plan-sheet';
 
@@ -15,7 +15,9 @@ type SharePlanButtonProps = {
 
 /** "My location" means nothing to the reader of a plan. */
 function removeGeneratedName(plan: ShootPlan): ShootPlan {
-  return hasOwnName(plan.location) ? plan : { ...plan, location: { ...plan.location, name: null } };
+  return hasCustomName(plan.location)
+    ? plan
+    : { ...plan, location: { ...plan.location, name: null } };
 }
 
 export function SharePlanButton({ createPlan, isCompact }: SharePlanButtonProps): ReactElement {

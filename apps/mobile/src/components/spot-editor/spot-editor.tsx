@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useConfirmedClose } from '../../hooks/use-discard-confirmation';
 import { useHasFeatureAccess } from '../../hooks/use-feature-access';
 import { useServices } from '../../services/services';
-import { hasOwnName, type PlanningLocation } from '../../store/planning-location';
+import { hasCustomName, type PlanningLocation } from '../../store/planning-location';
 import { unitsSetting, type Spot } from '../../store/schema';
 import { createSpot, updateSpot, type SpotFields } from '../../store/spots';
 import { useSetting, useStore } from '../../store/store-hooks';
@@ -30,7 +30,7 @@ type SpotEditorProps = {
 
 function createDefaultFields(location: PlanningLocation): SpotFields {
   const { lat, lon, timeZone } = location;
-  const name = hasOwnName(location) ? location.name : '';
+  const name = hasCustomName(location) ? location.name : '';
   return { name, lat, lon, timeZone, elevationM: null, facingAzimuthDeg: null };
 }
 
@@ -75,7 +75,7 @@ export function SpotEditor({
         <FacingField field={form.facing} location={form.location} />
         <CoordinatesField field={form.coordinates} />
         {form.coordinates.isEdited && horizonPoints.length > 0 && (
-          <Notice message="The horizon belongs to the old position. Saving removes a terrain horizon and keeps your own scan." />
+          <Notice message="The horizon belongs to the old position. Saving removes what came from terrain data, and keeps your own scan." />
         )}
         <NumberField
           label={`Elevation (${getLengthSymbol(units)})`}

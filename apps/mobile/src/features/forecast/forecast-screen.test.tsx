@@ -85,7 +85,7 @@ describe('without a forecast', () => {
   it.each([
     ['a pending request', new Promise(() => undefined), 'Checking the sky…'],
     ['a busy server', { status: 'busy' }, /will try again within an hour/],
-  ])('explains %s', async (_description, result, expectedText) => {
+  ])('explains %s', async (_case, result, expectedText) => {
     await renderForecast({ arrange: mockFirstResult(result) });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
@@ -118,6 +118,12 @@ describe('Sky search', () => {
     expect(
       screen.getByLabelText(/^Sat 10 Apr, 02:00 – 14:00, Darkness .*, Blue hour .*, Golden hour/),
     ).toBeOnTheScreen();
+  });
+
+  it('gives no end time for a match that lasts until midnight', async () => {
+    await renderApp({ url: '/forecast?section=sky-search' });
+
+    expect(screen.getByLabelText(/^Mon 12 Apr, From 02:00,/)).toBeOnTheScreen();
   });
 
   it('says when no day matches', async () => {
@@ -169,7 +175,7 @@ describe('on Today', () => {
     ['in the background', false, 0],
   ])(
     'when the forecast expires %s (%s), sends %d requests',
-    async (_description, isInForeground, expectedCount) => {
+    async (_case, isInForeground, expectedCount) => {
       const { services } = await renderApp();
       const fetchForecast = jest.spyOn(services.forecastSource, 'fetchForecast');
       await runAction(() => services.appLifecycle.setIsInForeground(isInForeground));

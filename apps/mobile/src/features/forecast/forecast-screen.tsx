@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { PlanningHeader } from '../../components/planning-header';
 import { useForecast } from '../../hooks/use-forecast';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
@@ -30,7 +31,9 @@ export function ForecastScreen(): ReactElement {
     section === 'verdict' ? (
       <WindowStepper selection={selection} timeZone={location.timeZone} />
     ) : (
-      <Text color="secondaryText">Coming days</Text>
+      <Text color="secondaryText" style={styles.period}>
+        Coming days
+      </Text>
     );
   const header = (
     <>
@@ -56,3 +59,7 @@ export function ForecastScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  period: { flexShrink: 0 },
+});

@@ -78,7 +78,7 @@ export function SkyDayRow({ day, width, timeFormat, onPress }: SkyDayRowProps): 
   const hasMatches = day.matches.length > 0;
   const color = hasMatches ? 'text' : 'secondaryText';
   const dateText = formatIsoDate(day.isoDate);
-  const hoursText = formatMatchingHours(day, timeFormat).join(', ') || 'No match';
+  const hoursText = formatMatchingHours(day, timeFormat).join(' · ') || 'No match';
   const details = formatLightMatches(day, timeFormat).concat(day.isUncertain ? 'Less certain' : []);
 
   return (

@@ -1,5 +1,5 @@
 import type { SkySearchDay, SkyType } from '@golden-hour/domain/forecast';
-import { formatDate, formatTimeRange, type TimeFormat } from '@golden-hour/domain/time';
+import { formatDate, formatTime, formatTimeRange, type TimeFormat } from '@golden-hour/domain/time';
 
 export const SKY_TYPE_TEXTS: Record<SkyType, { label: string; name: string; definition: string }> =
   {
@@ -15,8 +15,12 @@ export function formatMatchingHours(
   timeFormat: TimeFormat,
 ): string[] {
   return matches.map((match) => {
-    const isAllDay = match.startMs === interval.startMs && match.endMs === interval.endMs;
-    return isAllDay ? 'All day' : formatTimeRange(match, timeFormat);
+    const startsAtMidnight = match.startMs === interval.startMs;
+    const endsAtMidnight = match.endMs === interval.endMs;
+    if (startsAtMidnight && endsAtMidnight) return 'All day';
+    if (startsAtMidnight) return `Until ${formatTime(match.endMs, timeFormat)}`;
+    if (endsAtMidnight) return `From ${formatTime(match.startMs, timeFormat)}`;
+    return formatTimeRange(match, timeFormat);
   });
 }
 

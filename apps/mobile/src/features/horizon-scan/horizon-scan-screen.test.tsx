@@ -76,9 +76,19 @@ it('asks before leaving with unsaved points', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+it('asks before the points of one spot replace the scan of another', async () => {
+  const { store } = await openScan(createRidge(5, [30, 60, 90, 120]));
+  await pressButton('Delete the point at 60° NE');
+  await runAction(() => addSelectedSpot(store, { name: 'Pier', horizonPoints: RIDGE }));
+
+  await pressButton('Save horizon');
+
+  expect(screen.getByText('Replace the scan of “Pier”?')).toBeOnTheScreen();
+});
+
 it('removes a saved scan', async () => {
   const { store } = await openScan(RIDGE);
-  await pressButton('Remove this scan');
+  await pressButton('Remove your scan');
 
   await pressButton('Remove');
 

@@ -2,17 +2,18 @@ import { MIN_HORIZON_POINT_COUNT } from '@golden-hour/domain/horizon';
 import Check from 'lucide-react-native/icons/check';
 import Mountain from 'lucide-react-native/icons/mountain';
 import type { ReactElement } from 'react';
+import { HorizonProfileRow } from '../../components/horizon/horizon-profile-row';
 import { TerrainHorizonControl } from '../../components/horizon/terrain-horizon-control';
 import { PlanningHeader } from '../../components/planning-header';
 import { SaveToSpotButton } from '../../components/save-to-spot-button';
 import { useConfirmedBack } from '../../hooks/use-discard-confirmation';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
 import { useServices } from '../../services/services';
-import { deleteHorizonProfile, saveHorizonProfile } from '../../store/horizon-profiles';
-import { horizonProfilesTable, type HorizonProfile, type Spot } from '../../store/schema';
+import { saveHorizonProfile } from '../../store/horizon-profiles';
+import { horizonProfilesTable, type Spot } from '../../store/schema';
 import { useRow, useStore } from '../../store/store-hooks';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
+import { ListSection } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
@@ -28,28 +29,20 @@ export function HorizonScanScreen(): ReactElement {
   const draft = useProfileDraft(savedProfile?.points ?? []);
   useConfirmedBack(draft.hasChanges);
 
-  function saveDraft(spot: Spot): void {
-    saveHorizonProfile(store, {
-      spotId: spot.id,
-      source: 'measured',
-      points: draft.points,
-      attribution: null,
+  function confirmReplacement(spot: Spot): Promise<boolean> {
+    return dialogs.requestConfirmation({
+      title: `Replace the scan of “${spot.name}”?`,
+      message: 'You started these points while another place was selected.',
+      confirmLabel: 'Replace',
+      isDestructive: true,
     });
-    draft.clearChanges();
   }
 
-  async function confirmRemoval(profile: HorizonProfile): Promise<void> {
-    const message = `Times at ${location.name} will no longer use it.`;
-    if (
-      !(await dialogs.requestConfirmation({
-        title: 'Remove this scan?',
-        message,
-        confirmLabel: 'Remove',
-        isDestructive: true,
-      }))
-    )
-      return;
-    deleteHorizonProfile(store, profile);
+  async function saveDraft(spot: Spot): Promise<void> {
+    const replacesOtherScan = savedProfile !== null && savedProfile.points !== draft.initialPoints;
+    if (replacesOtherScan && !(await confirmReplacement(spot))) return;
+    const { points } = draft;
+    saveHorizonProfile(store, { spotId: spot.id, source: 'measured', points, attribution: null });
     draft.clearChanges();
   }
 
@@ -78,11 +71,9 @@ export function HorizonScanScreen(): ReactElement {
         <TerrainHorizonControl spot={location.spot} />
         <PointInputs location={location} draft={draft} />
         {savedProfile && (
-          <Button
-            label="Remove this scan"
-            variant="destructive"
-            onPress={() => confirmRemoval(savedProfile)}
-          />
+          <ListSection>
+            <HorizonProfileRow profile={savedProfile} />
+          </ListSection>
         )}
       </ScrollContent>
     </Screen>

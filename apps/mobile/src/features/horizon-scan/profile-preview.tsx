@@ -1,8 +1,12 @@
-import { findCorrectedRiseSetEvents, formatHorizonCorrection } from '@golden-hour/domain/astronomy';
+import {
+  findCorrectedRiseSetEvents,
+  formatHorizonCorrection,
+  formatRiseSetName,
+} from '@golden-hour/domain/astronomy';
 import { mergeHorizonProfiles, MIN_HORIZON_POINT_COUNT } from '@golden-hour/domain/horizon';
 import { formatIsoDate, formatTime } from '@golden-hour/domain/time';
 import type { ReactElement } from 'react';
-import { HorizonChart } from '../../components/horizon-chart';
+import { HorizonChart } from '../../components/horizon/horizon-chart';
 import { useTimeFormat } from '../../hooks/use-clock';
 import { useSelectedDate } from '../../hooks/use-selected-date';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
@@ -38,7 +42,7 @@ export function ProfilePreview({ draft }: { draft: ProfileDraft }): ReactElement
       {events.map((event) => (
         <Column key={event.timeMs} gap="none">
           <Text variant="heading">
-            {event.type === 'rise' ? 'Sunrise' : 'Sunset'} {formatTime(event.timeMs, timeFormat)}
+            {formatRiseSetName('sun', event.type)} {formatTime(event.timeMs, timeFormat)}
           </Text>
           <Text variant="caption" color="secondaryText">
             {formatHorizonCorrection(event, timeFormat) ?? 'The same as on a flat horizon'}

@@ -10,6 +10,8 @@ const MIN_POINT_SPACING_DEG = 0.1;
 
 export type ProfileDraft = {
   points: Direction[];
+  /** The saved points at the first change. They stay when the user selects another location. */
+  initialPoints: Direction[];
   hasChanges: boolean;
   addPoint: (point: Direction, replacedPoint?: Direction) => void;
   deletePoint: (point: Direction) => void;
@@ -20,10 +22,14 @@ export type ProfileDraft = {
 /** Holds unsaved edits of `savedPoints`, with a history for undo. */
 export function useProfileDraft(savedPoints: Direction[]): ProfileDraft {
   const [history, setHistory] = useState<Direction[][]>([]);
-  const points = history.at(-1) ?? savedPoints;
+  const hasChanges = history.length > 1;
+  const versions = hasChanges ? history : [savedPoints];
+  const points = versions.at(-1) ?? savedPoints;
+
   return {
     points,
-    hasChanges: history.length > 0,
+    initialPoints: versions[0] ?? savedPoints,
+    hasChanges,
     addPoint({ azimuthDeg, altitudeDeg }, replacedPoint) {
       const nextPoints = points
         .filter(
@@ -34,10 +40,10 @@ export function useProfileDraft(savedPoints: Direction[]): ProfileDraft {
         )
         .concat({ azimuthDeg: normalizeAzimuthDeg(azimuthDeg), altitudeDeg })
         .sort((first, second) => first.azimuthDeg - second.azimuthDeg);
-      setHistory([...history, nextPoints]);
+      setHistory([...versions, nextPoints]);
     },
     deletePoint: (deletedPoint) =>
-      setHistory([...history, points.filter((point) => point !== deletedPoint)]),
+      setHistory([...versions, points.filter((point) => point !== deletedPoint)]),
     undoChange: () => setHistory(history.slice(0, -1)),
     clearChanges: () => setHistory([]),
   };

@@ -1,9 +1,9 @@
 import {
+  formatSunPosition,
   getGeometricAltitudeDeg,
   getLightPhase,
   LIGHT_PHASE_NAMES,
 } from '@golden-hour/domain/astronomy';
-import { formatAltitude, formatBearing } from '@golden-hour/domain/geo';
 import type { ReactElement, ReactNode } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import type { LightTargetFields } from '../../components/light-targets/save-target-button';
@@ -26,7 +26,7 @@ export function PhotoLightCard({
   children,
 }: PhotoLightCardProps): ReactElement {
   const isNightVisionOn = useThemeName() === 'red';
-  const { azimuthDeg, altitudeDeg, warmthK } = target;
+  const { altitudeDeg, warmthK } = target;
   const phase = getLightPhase(getGeometricAltitudeDeg(altitudeDeg));
   return (
     <Card>
@@ -36,9 +36,7 @@ export function PhotoLightCard({
         )}
         <Column gap="none" isFlexible>
           <Text variant="heading">Your photo: {LIGHT_PHASE_NAMES[phase].toLowerCase()}</Text>
-          <Text color="secondaryText">
-            Sun {formatAltitude(altitudeDeg)} · {formatBearing(azimuthDeg)}
-          </Text>
+          <Text color="secondaryText">{formatSunPosition(target)}</Text>
           {warmthK !== null && <Text color="secondaryText">Warmth about {warmthK} K</Text>}
         </Column>
       </Row>

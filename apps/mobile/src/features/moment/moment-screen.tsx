@@ -48,7 +48,7 @@ export function MomentScreen(): ReactElement {
         <SunDirectionCard
           location={location}
           timeMs={timeMs}
-          onChangeTime={(chosenMs) => router.setParams({ timeMs: chosenMs })}
+          onChangeTime={(selectedMs) => router.setParams({ timeMs: selectedMs })}
         />
         <SetReminderButton getEvent={() => suggestReminderEvent(location, timeMs)} />
         <SharePlanButton createPlan={() => createMomentPlan(location, timeMs)} />

@@ -1,4 +1,4 @@
-import { getBodyPosition, isSunBehindRidge } from '@golden-hour/domain/astronomy';
+import { getBodyPosition, isOccludedByRidge } from '@golden-hour/domain/astronomy';
 import { formatAltitude, formatAzimuth, formatCompassName } from '@golden-hour/domain/geo';
 import {
   createCenteredInterval,
@@ -6,7 +6,7 @@ import {
   formatTime,
   getLocalDate,
   getLocalTimeMs,
-  SECOND_MS,
+  MINUTE_MS,
 } from '@golden-hour/domain/time';
 import { useState, type ReactElement } from 'react';
 import { CompassCard } from '../../components/compass-card';
@@ -32,7 +32,7 @@ export function SunDirectionCard({
   const timeFormat = useTimeFormat(timeZone);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { azimuthDeg, altitudeDeg } = getBodyPosition('sun', location, timeMs);
-  const moment = createCenteredInterval(timeMs, SECOND_MS);
+  const moment = createCenteredInterval(timeMs, MINUTE_MS);
 
   function confirmTime(isoTime: string): void {
     setIsPickerOpen(false);
@@ -46,7 +46,7 @@ export function SunDirectionCard({
         Sun {formatAltitude(altitudeDeg, 0)}, in the {formatCompassName(azimuthDeg)} (
         {formatAzimuth(azimuthDeg)})
       </Text>
-      {isSunBehindRidge(location, moment, location.horizonPoints) && (
+      {isOccludedByRidge('sun', location, moment, location.horizonPoints) && (
         <Text>Behind the ridge, so no direct sun</Text>
       )}
       <TextButton label="Change time" onPress={() => setIsPickerOpen(true)} />

@@ -16,7 +16,7 @@ const TITLE = 'Shutter time with filters';
 const MIN_TIMED_EXPOSURE_SEC = 5;
 const MAX_EXPOSURE_SEC = 24 * 3600;
 
-function describeExposure(exposureSec: number | null): { timeText: string; advice: string } {
+function getExposureTexts(exposureSec: number | null): { timeText: string; advice: string } {
   if (exposureSec === null) return { timeText: '–', advice: 'Enter a shutter speed below' };
   if (exposureSec > MAX_EXPOSURE_SEC) {
     return { timeText: 'Over 24 hours', advice: 'Remove a filter, or use a faster speed' };
@@ -41,7 +41,7 @@ export function ExposureCard({
   isCompact,
   onStartTimer,
 }: ExposureCardProps): ReactElement {
-  const { timeText, advice } = describeExposure(exposureSec);
+  const { timeText, advice } = getExposureTexts(exposureSec);
   if (isCompact) {
     return (
       <ListSection>

@@ -21,7 +21,7 @@ export function NdCalculatorScreen(): ReactElement {
     parseShutterSpeed,
   );
   const [filterStops, setFilterStops] = useState<number[]>([]);
-  const [loadCount, setLoadCount] = useState(0);
+  const [scrollKey, setScrollKey] = useState(0);
   const { timer, alertFailure, startTimer, clearTimer } = useBulbTimer();
   const exposureSec = baseShutter.result.ok
     ? computeFilteredExposureSec(baseShutter.result.value, filterStops)
@@ -29,7 +29,7 @@ export function NdCalculatorScreen(): ReactElement {
 
   const loadStack = useCallback(({ stops }: FilterStack) => {
     setFilterStops(stops);
-    setLoadCount((count) => count + 1);
+    setScrollKey((key) => key + 1);
   }, []);
 
   const calculator = (
@@ -48,7 +48,7 @@ export function NdCalculatorScreen(): ReactElement {
   return (
     <Screen title="Filter Bench">
       {/* The key scrolls to the result when a saved stack is loaded. */}
-      <FilterStackList key={loadCount} header={calculator} onSelect={loadStack} />
+      <FilterStackList key={scrollKey} header={calculator} onSelect={loadStack} />
     </Screen>
   );
 }

@@ -1,12 +1,11 @@
 import { formatMoonIllumination, type CalendarNight } from '@golden-hour/domain/astronomy';
-import { formatDuration, formatIsoDate, HOUR_MS } from '@golden-hour/domain/time';
+import { formatDuration, formatIsoDate, getDayOfMonth, HOUR_MS } from '@golden-hour/domain/time';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { getDayOfMonth } from './format-night';
 import { MoonDisc } from './moon-disc';
 
 const DISC_SIZE = 18;

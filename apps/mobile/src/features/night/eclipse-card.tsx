@@ -33,7 +33,7 @@ const VISIBILITY_PREFIXES: Record<EclipseContact['visibility'], string> = {
   belowHorizon: 'Below the horizon · ',
 };
 
-function describeEclipse(location: PlanningLocation, eclipse: LunarEclipse): string {
+function formatEclipseSummary(location: PlanningLocation, eclipse: LunarEclipse): string {
   const visibleKind = findVisibleEclipseKind(location, eclipse);
   if (visibleKind !== eclipse.kind) {
     return `From here you see no more than its ${visibleKind} phase.`;
@@ -60,7 +60,7 @@ export function EclipseCard({ location, eclipse }: EclipseCardProps): ReactEleme
     [location, eclipse],
   );
   const sentences = [
-    describeEclipse(location, eclipse),
+    formatEclipseSummary(location, eclipse),
     ...moonEvents.map(({ type, timeMs }) => `Moon${type} is at ${formatTime(timeMs, timeFormat)}.`),
   ];
 

@@ -4,10 +4,10 @@ import { useNowMs, useTimeFormat } from '../../hooks/use-clock';
 import type { PlanningLocation } from '../../store/planning-location';
 import { HeroCard } from '../../ui/hero-card';
 import {
-  describeCorePath,
-  describeDuration,
-  describeMoonlight,
-  describeRidgeCrossings,
+  formatCorePath,
+  formatWindowDuration,
+  formatMoonlight,
+  formatRidgeCrossings,
 } from './milky-way-summary';
 import { useCloudText } from './use-cloud-text';
 
@@ -18,13 +18,13 @@ export function MilkyWayCard({ location, window, isTonight }: MilkyWayCardProps)
   const nowMs = useNowMs();
   const cloudText = useCloudText(location, window);
   const ridgeLines = useMemo(
-    () => describeRidgeCrossings(location, window, timeFormat),
+    () => formatRidgeCrossings(location, window, timeFormat),
     [location, window, timeFormat],
   );
   const lines = [
     ...ridgeLines,
-    ...describeCorePath(location, window),
-    `${describeDuration(window, isTonight ? nowMs : null)}. ${describeMoonlight(location, window)}.`,
+    ...formatCorePath(location, window),
+    `${formatWindowDuration(window, isTonight ? nowMs : null)}. ${formatMoonlight(location, window)}.`,
     cloudText,
   ];
   return (

@@ -25,7 +25,7 @@ const SEARCH_RESULT_LINES: Record<NextMilkyWayWindow['kind'], string[]> = {
   never: ['Next window: none in 60 days. The core is never high enough in a dark sky here.'],
 };
 
-function describeFailure(location: PlanningLocation, night: Interval): string {
+function formatFailureCause(location: PlanningLocation, night: Interval): string {
   switch (findMilkyWayFailureCause(location, night)) {
     case 'coreTooLow': {
       const { geometricAltitudeDeg } = findHighestCorePosition(location, night);
@@ -92,7 +92,7 @@ export function MilkyWayOutlook({
         tone="night"
         overline="Milky Way core"
         headline={isTonight ? 'Not tonight' : 'Not this night'}
-        lines={[describeFailure(location, night), ...SEARCH_RESULT_LINES[next.kind]]}
+        lines={[formatFailureCause(location, night), ...SEARCH_RESULT_LINES[next.kind]]}
       />
       <ListSection>
         {next.kind !== 'never' && (

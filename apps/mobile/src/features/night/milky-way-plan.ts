@@ -1,7 +1,7 @@
 import type { ShootPlan } from '@golden-hour/domain/shoot-plan';
 import type { Interval } from '@golden-hour/domain/time';
 import type { PlanningLocation } from '../../store/planning-location';
-import { describeCorePath } from './milky-way-summary';
+import { formatCorePath } from './milky-way-summary';
 
 export function createMilkyWayPlan(location: PlanningLocation, window: Interval): ShootPlan {
   return {
@@ -9,6 +9,6 @@ export function createMilkyWayPlan(location: PlanningLocation, window: Interval)
     location,
     timeMs: window.startMs,
     interval: window,
-    directionText: describeCorePath(location, window).join('. '),
+    directionText: formatCorePath(location, window).join('. '),
   };
 }

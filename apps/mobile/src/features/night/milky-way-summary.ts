@@ -20,7 +20,7 @@ import {
 import type { PlanningLocation } from '../../store/planning-location';
 
 /** "Face south-east, then south" and "Bearing 139° to 170°, up to 22° high" */
-export function describeCorePath(location: PlanningLocation, window: Interval): string[] {
+export function formatCorePath(location: PlanningLocation, window: Interval): string[] {
   const azimuthsDeg = [window.startMs, window.endMs].map(
     (timeMs) => getBodyPosition('galacticCore', location, timeMs).azimuthDeg,
   );
@@ -34,7 +34,7 @@ export function describeCorePath(location: PlanningLocation, window: Interval): 
 }
 
 /** Returns one line for each time that the core crosses the ridge during `window`. */
-export function describeRidgeCrossings(
+export function formatRidgeCrossings(
   location: PlanningLocation,
   window: Interval,
   timeFormat: TimeFormat,
@@ -53,13 +53,13 @@ export function describeRidgeCrossings(
 }
 
 /** `nowMs` is null for any night but tonight. */
-export function describeDuration(window: Interval, nowMs: number | null): string {
+export function formatWindowDuration(window: Interval, nowMs: number | null): string {
   if (nowMs === null || nowMs < window.startMs) return `Lasts ${formatIntervalDuration(window)}`;
   if (nowMs >= roundToMinute(window.endMs)) return 'Over for tonight';
   return `${formatIntervalDuration({ ...window, startMs: nowMs })} left`;
 }
 
-export function describeMoonlight(location: PlanningLocation, window: Interval): string {
+export function formatMoonlight(location: PlanningLocation, window: Interval): string {
   // A window can begin at moonset or end at moonrise, which must not count as a risen moon.
   const innerWindow = expandInterval(window, -SECOND_MS);
   if (findVisibleIntervals('moon', location, innerWindow).length === 0) return 'The moon is down';

@@ -32,14 +32,14 @@ export function NightScreen(): ReactElement {
   const location = useSelectedLocation();
   const { isoDate, night, tonightIsoDate, isTonight, selectNight } = useSelectedNight(location);
   const windows = useMemo(() => findMilkyWayWindows(location, night), [location, night]);
-  const [openCount, setOpenCount] = useState(0);
+  const [scrollKey, setScrollKey] = useState(0);
   // The calendar and the lists start below the fold, so they render after the first frame.
   const isAfterFirstFrame = useDeferredValue(true, false);
 
   const openNight = useCallback(
     (nightDate: string) => {
       selectNight(nightDate);
-      setOpenCount((count) => count + 1);
+      setScrollKey((key) => key + 1);
     },
     [selectNight],
   );
@@ -55,7 +55,7 @@ export function NightScreen(): ReactElement {
   return (
     <Screen header={<PlanningHeader dateSelector={nightStepper} />}>
       {/* The key scrolls to the top when the calendar or a row opens a night. */}
-      <ScrollContent key={openCount}>
+      <ScrollContent key={scrollKey}>
         <MoonCard location={location} night={night} />
         {windows.map((window) => (
           <Fragment key={window.startMs}>

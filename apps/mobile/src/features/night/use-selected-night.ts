@@ -14,7 +14,7 @@ export type SelectedNight = {
   selectNight: (isoDate: string) => void;
 };
 
-function getChosenNightDate(selection: DateSelection, timeZone: string): string | null {
+function getSelectedNightDate(selection: DateSelection, timeZone: string): string | null {
   if (selection.kind === 'now') return null;
   return selection.kind === 'date' ? selection.isoDate : getNightDate(selection.timeMs, timeZone);
 }
@@ -24,7 +24,7 @@ export function useSelectedNight(location: PlanningLocation): SelectedNight {
   const { timeZone } = location;
   const [selection, setSelection] = useDateSelection();
   const tonightIsoDate = getTonightDate(location, useNowMs(), timeZone);
-  const isoDate = getChosenNightDate(selection, timeZone) ?? tonightIsoDate;
+  const isoDate = getSelectedNightDate(selection, timeZone) ?? tonightIsoDate;
   const night = useMemo(() => getNightInterval(isoDate, timeZone), [isoDate, timeZone]);
   const selectNight = useCallback(
     (nightDate: string) =>

@@ -21,12 +21,12 @@ export function OnboardingScreen({ onSelectLocation }: OnboardingScreenProps): R
   const position = usePositionRequest((location) =>
     onSelectLocation({ kind: 'device', ...location }),
   );
-  const [chosenSource, setChosenSource] = useState<'device' | 'picker' | null>(null);
+  const [selectedSource, setSelectedSource] = useState<'device' | 'picker' | null>(null);
   const isPickerOpen =
-    chosenSource === 'picker' || (chosenSource === 'device' && position.failure !== null);
+    selectedSource === 'picker' || (selectedSource === 'device' && position.failure !== null);
 
   function requestPosition(): void {
-    setChosenSource('device');
+    setSelectedSource('device');
     position.startRequest();
   }
 
@@ -68,7 +68,7 @@ export function OnboardingScreen({ onSelectLocation }: OnboardingScreenProps): R
         <Button
           label="Choose a place instead"
           variant="secondary"
-          onPress={() => setChosenSource('picker')}
+          onPress={() => setSelectedSource('picker')}
         />
         <Text variant="caption" color="secondaryText" isCentered>
           Light times are worked out on this phone, for exactly where you stand. Your location is
@@ -79,7 +79,7 @@ export function OnboardingScreen({ onSelectLocation }: OnboardingScreenProps): R
         <LocationPicker
           initialFailure={position.failure}
           onSelect={onSelectLocation}
-          onClose={() => setChosenSource(null)}
+          onClose={() => setSelectedSource(null)}
         />
       )}
     </Screen>

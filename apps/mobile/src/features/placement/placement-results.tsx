@@ -18,7 +18,7 @@ import { formatSky } from './format-sky';
 import { MissSummary } from './miss-summary';
 import { MovedOriginNotice } from './moved-origin-notice';
 import { SearchOptionControls } from './search-option-controls';
-import { getSkyPhase, passesMoonFilters, type SearchOptions } from './search-options';
+import { passesMoonFilters, type SearchOptions } from './search-options';
 import type { TargetDirection } from './target-inputs';
 
 type PlacementResultsProps = {

@@ -7,6 +7,7 @@ import {
   typeText,
 } from '@golden-hour/dev-mobile/testing/render-app';
 import { addSelectedSpot } from '@golden-hour/dev-mobile/testing/spots';
+import { openTab } from '@golden-hour/dev-mobile/testing/tabs';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createManualSelection } from '../../store/planning-location';
 import { lastLocationSetting, lightTargetsTable, spotsTable } from '../../store/schema';
@@ -44,7 +45,7 @@ describe('results', () => {
     await typeTarget('268.5', '14.3');
 
     await pressButton(/^Sat 10 Apr 2027/);
-    await pressButton('Tools tab');
+    await openTab('Tools');
 
     expect(screen.getByText('Next on Fri 9 Apr 2027')).toBeOnTheScreen();
   });

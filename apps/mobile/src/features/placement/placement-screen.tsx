@@ -47,7 +47,10 @@ export function PlacementScreen(): ReactElement {
   const header = (
     <>
       <PlanningHeader />
-      <BodySelector value={body} onChange={(chosenBody) => changeSearch({ body: chosenBody })} />
+      <BodySelector
+        value={body}
+        onChange={(selectedBody) => changeSearch({ body: selectedBody })}
+      />
     </>
   );
   return (
@@ -70,8 +73,8 @@ export function PlacementScreen(): ReactElement {
           />
           <TargetInputs
             previousDirection={target}
-            onSubmit={(chosenTarget) =>
-              changeSearch({ target: chosenTarget, origin: location, isEditing: false })
+            onSubmit={(submittedTarget) =>
+              changeSearch({ target: submittedTarget, origin: location, isEditing: false })
             }
           />
           <SavedTargetList />

@@ -1,6 +1,5 @@
 import {
-  getBodyPosition,
-  getLightPhase,
+  getLightPhaseAt,
   getMoonIllumination,
   type LightPhase,
 } from '@golden-hour/domain/astronomy';
@@ -40,10 +39,6 @@ export const DEFAULT_SEARCH_OPTIONS: SearchOptions = {
   skyBrightness: 'any',
 };
 
-export function getSkyPhase(location: GeoLocation, timeMs: number): LightPhase {
-  return getLightPhase(getBodyPosition('sun', location, timeMs).geometricAltitudeDeg);
-}
-
 export function passesMoonFilters(
   { moonPhase, skyBrightness }: SearchOptions,
   location: GeoLocation,
@@ -52,5 +47,7 @@ export function passesMoonFilters(
   const { illuminatedFraction } = getMoonIllumination(timeMs);
   const { min, max } = LIT_RANGES[moonPhase];
   if (illuminatedFraction < min || illuminatedFraction > max) return false;
-  return skyBrightness === 'any' || skyBrightness === SKY_BRIGHTNESS[getSkyPhase(location, timeMs)];
+  return (
+    skyBrightness === 'any' || skyBrightness === SKY_BRIGHTNESS[getLightPhaseAt(location, timeMs)]
+  );
 }

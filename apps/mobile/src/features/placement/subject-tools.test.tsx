@@ -79,7 +79,7 @@ describe('Where to Stand', () => {
     ['the position', /^Stand 2.0 km west of it, facing 11\d°/],
     ['the size of the disc', /^The moon looks 18 m wide, 4\d% of the subject’s height/],
     ['the assumed ground', 'Assumes that you stand at an elevation of 140 m'],
-  ])('states %s for the next full moon', async (_fact, expectedText) => {
+  ])('states %s for the next full moon', async (_case, expectedText) => {
     await showViewpoint();
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();

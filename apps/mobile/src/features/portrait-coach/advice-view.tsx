@@ -10,7 +10,7 @@ import {
 import { useEffect, type ReactElement } from 'react';
 import { useServices } from '../../services/services';
 import { ExposureRow } from './exposure-row';
-import { describeInstruction } from './instruction-text';
+import { getInstructionText } from './instruction-text';
 import { InstructionView } from './instruction-view';
 import { NextSuitableTime } from './next-suitable-time';
 import type { CoachResult } from './use-coach';
@@ -65,7 +65,7 @@ export function AdviceView({ result, ...query }: AdviceViewProps): ReactElement 
       <InstructionView
         // A repeated instruction is announced again.
         key={reading.timeMs}
-        {...describeInstruction(instruction, query.look)}
+        {...getInstructionText(instruction, query.look)}
         overline={formatRatioLine(result, query.look)}
         color={isLookReached ? 'go' : 'text'}
       />

@@ -107,7 +107,7 @@ function formatTurnTitle({ side, angleDeg, purpose, isSunlight }: TurnInstructio
 }
 
 /** A walk has no fixed text: `WalkGuide` follows the compass. */
-export function describeInstruction(
+export function getInstructionText(
   instruction: Exclude<Instruction, { kind: 'walk' }>,
   look: PortraitLook,
 ): InstructionText {

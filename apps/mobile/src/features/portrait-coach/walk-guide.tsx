@@ -29,13 +29,13 @@ const MIN_COUNTER_DISTANCE_M: Record<Units, number> = { metric: 1, imperial: 0.3
 function useArrivalHaptic({ hasArrived, remainingDeg }: BacklightWalk): void {
   const { haptics } = useServices();
   const hasPlayedRef = useRef(false);
-  const isFarAway = remainingDeg > HAPTIC_RESET_DEG;
+  const isBeyondResetAngle = remainingDeg > HAPTIC_RESET_DEG;
   useEffect(() => {
-    if (isFarAway) hasPlayedRef.current = false;
+    if (isBeyondResetAngle) hasPlayedRef.current = false;
     if (!hasArrived || hasPlayedRef.current) return;
     hasPlayedRef.current = true;
     haptics.playSuccess();
-  }, [haptics, hasArrived, isFarAway]);
+  }, [haptics, hasArrived, isBeyondResetAngle]);
 }
 
 function WalkCounter({ walk }: { walk: BacklightWalk }): ReactElement {

@@ -20,7 +20,7 @@ export function OccurrenceList({
   const timeFormat = useTimeFormat(timeZone);
   const nowMs = useNowMs();
 
-  function describeEvent({ eventAtMs, riseSet }: Occurrence): string {
+  function formatEvent({ eventAtMs, riseSet }: Occurrence): string {
     const eventText = `${REMINDER_EVENT_NAMES[event]} at ${formatTime(eventAtMs, timeFormat)}`;
     const correctionText = riseSet && formatHorizonCorrection(riseSet, timeFormat);
     return correctionText ? `${eventText}\n${correctionText}` : eventText;
@@ -36,7 +36,7 @@ export function OccurrenceList({
           key={occurrence.eventAtMs}
           title={formatRelativeDate(occurrence.fireAtMs, nowMs, timeZone)}
           value={formatTime(occurrence.fireAtMs, timeFormat)}
-          subtitle={describeEvent(occurrence)}
+          subtitle={formatEvent(occurrence)}
         />
       ))}
     </ListSection>

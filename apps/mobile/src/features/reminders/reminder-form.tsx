@@ -34,9 +34,9 @@ export function ReminderForm({
   const store = useStore();
   const nowMs = useNowMs();
   const [rule, setRule] = useState(initialRule);
-  const [chosenSelection, setChosenSelection] = useState<LocationSelection | null>(null);
+  const [editedSelection, setEditedSelection] = useState<LocationSelection | null>(null);
   const [isSaved, setIsSaved] = useState(false);
-  const selection = chosenSelection ?? initialSelection;
+  const selection = editedSelection ?? initialSelection;
   const location = usePlanningLocation(selection);
   const { spot } = location;
 
@@ -48,7 +48,7 @@ export function ReminderForm({
   );
 
   const isRuleEdited = rule.event !== initialRule.event || rule.offsetMin !== initialRule.offsetMin;
-  useConfirmedBack(!isSaved && (isRuleEdited || chosenSelection !== null));
+  useConfirmedBack(!isSaved && (isRuleEdited || editedSelection !== null));
   // Leaves after the render that lifts the confirmation.
   useEffect(() => {
     if (isSaved) router.dismissTo('/reminders');
@@ -69,7 +69,7 @@ export function ReminderForm({
         fireAtMs={occurrences[0]?.fireAtMs ?? null}
       />
       <RuleFields rule={rule} onChange={setRule} />
-      <SpotField selection={selection} onChange={setChosenSelection} />
+      <SpotField selection={selection} onChange={setEditedSelection} />
       {spot && (
         <Button
           label="Save reminder"

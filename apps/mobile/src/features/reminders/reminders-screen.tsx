@@ -24,13 +24,16 @@ function compareReminders(first: Reminder, second: Reminder): number {
 export function RemindersScreen(): ReactElement {
   const store = useStore();
   const nowMs = useNowMs();
-  const { rows, invalidRowCount } = useTable(remindersTable);
+  const { rows, invalidRowIds } = useTable(remindersTable);
   const [delivery] = useSetting(reminderDeliverySetting);
   const isSilent = delivery === 'denied' || delivery === 'undetermined';
   const items = [...rows].sort(compareReminders).flatMap((reminder) => {
     const spot = spotsTable.getRow(store, reminder.spotId);
     return spot ? { reminder, spot, fireAtMs: Date.parse(reminder.nextFireAt ?? '') } : [];
   });
+  const orphanedIds = rows.flatMap(({ id, spotId }) =>
+    spotsTable.getRow(store, spotId) ? [] : id,
+  );
   const [nextItem] = items
     .filter(({ reminder, fireAtMs }) => reminder.enabled && fireAtMs > nowMs)
     .sort((first, second) => first.fireAtMs - second.fireAtMs);
@@ -58,8 +61,9 @@ export function RemindersScreen(): ReactElement {
     <>
       <Button label="New reminder" glyph={Plus} onPress={() => router.push('/reminder-editor')} />
       <InvalidRowsNotice
-        invalidRowCount={invalidRowCount + rows.length - items.length}
+        rowIds={[...invalidRowIds, ...orphanedIds]}
         itemName="reminder"
+        deleteRows={remindersTable.deleteRows}
       />
     </>
   );

@@ -22,7 +22,7 @@ export function RuleFields({ rule, onChange }: RuleFieldsProps): ReactElement {
     <Card>
       <EventChooser
         event={event}
-        onChange={(chosenEvent) => onChange({ event: chosenEvent, offsetMin })}
+        onChange={(selectedEvent) => onChange({ event: selectedEvent, offsetMin })}
       />
       <Separator />
       <Column gap="none">
@@ -40,7 +40,7 @@ export function RuleFields({ rule, onChange }: RuleFieldsProps): ReactElement {
           min={MIN_OFFSET_MIN}
           max={MAX_OFFSET_MIN}
           step={SLIDER_STEP_MIN}
-          onChange={(chosenMin) => onChange({ event, offsetMin: chosenMin })}
+          onChange={(selectedMin) => onChange({ event, offsetMin: selectedMin })}
         />
       </Column>
     </Card>

@@ -1,4 +1,5 @@
 import { countTrialDaysLeft, PLAN_NAMES } from '@golden-hour/domain/entitlement';
+import { formatCount } from '@golden-hour/domain/units';
 import { useState, type ReactElement } from 'react';
 import { PaywallSheet } from '../../components/paywall/paywall';
 import { RestoreButton } from '../../components/paywall/restore-button';
@@ -10,8 +11,7 @@ import { Button } from '../../ui/button';
 import { HeroCard } from '../../ui/hero-card';
 
 function formatDaysLeft(dayCount: number): string {
-  if (dayCount === 0) return 'Ended';
-  return dayCount === 1 ? '1 day left' : `${dayCount} days left`;
+  return dayCount === 0 ? 'Ended' : `${formatCount(dayCount, 'day')} left`;
 }
 
 function TrialCard({ dayCount }: { dayCount: number }): ReactElement {

@@ -21,7 +21,7 @@ export function SpotsScreen(): ReactElement {
         label="View"
         options={VIEW_OPTIONS}
         value={view}
-        onChange={(chosenView) => router.setParams({ view: chosenView })}
+        onChange={(selectedView) => router.setParams({ view: selectedView })}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import {
   findCorrectedRiseSetEvents,
+  formatRiseSetName,
   type CelestialBody,
   type CorrectedRiseSetEvent,
 } from '@golden-hour/domain/astronomy';
@@ -11,15 +12,9 @@ import { useColors } from '../../ui/theme';
 export type RiseSetDirection = CorrectedRiseSetEvent & { name: string; color: string };
 
 const BODIES: CelestialBody[] = ['sun', 'moon'];
-const EVENT_STYLES = {
-  sun: {
-    rise: { name: 'Sunrise', colorName: 'maybe' },
-    set: { name: 'Sunset', colorName: 'sunset' },
-  },
-  moon: {
-    rise: { name: 'Moonrise', colorName: 'moon' },
-    set: { name: 'Moonset', colorName: 'milkyWay' },
-  },
+const COLOR_NAMES = {
+  sun: { rise: 'maybe', set: 'sunset' },
+  moon: { rise: 'moon', set: 'milkyWay' },
 } as const;
 
 /** Returns the rises and sets of the sun during `day`, followed by those of the moon. */
@@ -31,10 +26,11 @@ export function useRiseSetDirections(
   return useMemo(
     () =>
       BODIES.flatMap((body) =>
-        findCorrectedRiseSetEvents(body, location, day, location.horizonPoints).map((event) => {
-          const { name, colorName } = EVENT_STYLES[body][event.type];
-          return { ...event, name, color: colors[colorName] };
-        }),
+        findCorrectedRiseSetEvents(body, location, day, location.horizonPoints).map((event) => ({
+          ...event,
+          name: formatRiseSetName(body, event.type),
+          color: colors[COLOR_NAMES[body][event.type]],
+        })),
       ),
     [location, day, colors],
   );

@@ -4,6 +4,7 @@ import {
   findCorrectedRiseSetEvents,
   findSolarNoons,
   formatHorizonCorrection,
+  formatRiseSetName,
   getBodyPosition,
   LIGHT_PHASE_NAMES,
   type LightPhase,
@@ -65,7 +66,7 @@ export function listDayEvents(
     (event): DayEvent => ({
       ...createInstant(event.timeMs),
       kind: 'riseSet',
-      title: event.type === 'rise' ? 'Sunrise' : 'Sunset',
+      title: formatRiseSetName('sun', event.type),
       value: `${formatTime(event.timeMs, timeFormat)} · ${formatAzimuth(event.azimuthDeg)}`,
       subtitle: formatHorizonCorrection(event, timeFormat),
     }),

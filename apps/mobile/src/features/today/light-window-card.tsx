@@ -1,7 +1,7 @@
 import {
   findDirectSunLimit,
   findNextLightWindow,
-  isSunBehindRidge,
+  isOccludedByRidge,
 } from '@golden-hour/domain/astronomy';
 import { getMidpointMs } from '@golden-hour/domain/time';
 import { useMemo, type ReactElement } from 'react';
@@ -21,7 +21,7 @@ export function LightWindowCard({ location, focusMs, isLive }: LightWindowCardPr
   const ridgeEffect = useMemo(
     () => ({
       directSunLimit: findDirectSunLimit(location, lightWindow, location.horizonPoints),
-      isBehindRidge: isSunBehindRidge(location, lightWindow, location.horizonPoints),
+      isBehindRidge: isOccludedByRidge('sun', location, lightWindow, location.horizonPoints),
     }),
     [location, lightWindow],
   );

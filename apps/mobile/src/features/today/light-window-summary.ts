@@ -1,4 +1,5 @@
 import {
+  DIRECT_SUN_LIMIT_LABELS,
   formatLightWindowName,
   LIGHT_PHASE_NAMES,
   type LightWindow,
@@ -14,6 +15,8 @@ import {
   roundToMinute,
   type TimeFormat,
 } from '@golden-hour/domain/time';
+
+const PAST_LIMIT_LABELS = { rise: 'Direct sun started at', set: 'Direct sun ended at' };
 
 type SummaryInput = {
   lightWindow: LightWindow;
@@ -63,9 +66,9 @@ export function summarizeLightWindow(input: SummaryInput): Heading & { lines: st
   }
 
   const { type, timeMs } = directSunLimit;
-  const limitLabel = type === 'set' ? 'Direct sun ends at' : 'Direct sun starts at';
-  const limitTime = formatTime(timeMs, timeFormat);
   const hasPassed = isLive && timeMs < focusMs;
+  const limitLabel = hasPassed ? PAST_LIMIT_LABELS[type] : DIRECT_SUN_LIMIT_LABELS[type];
+  const limitTime = formatTime(timeMs, timeFormat);
   if (type === 'set' && timeMs < lightWindow.startMs && !hasPassed) {
     const windowText = `The ridge hides the sun before golden hour, ${formatTimeRange(lightWindow, timeFormat)}`;
     return { overline: limitLabel, headline: limitTime, lines: [windowText] };

@@ -1,5 +1,11 @@
-import { getBodyPosition, getLightPhase, LIGHT_PHASE_NAMES } from '@golden-hour/domain/astronomy';
-import { clampValue, formatAltitude, formatBearing } from '@golden-hour/domain/geo';
+import {
+  formatSunPosition,
+  getBodyPosition,
+  getLightPhase,
+  getLightPhaseAt,
+  LIGHT_PHASE_NAMES,
+} from '@golden-hour/domain/astronomy';
+import { clampValue } from '@golden-hour/domain/geo';
 import {
   containsTime,
   formatTime,
@@ -56,8 +62,8 @@ export function TimelineCursor({
   const phase = getLightPhase(sun.geometricAltitudeDeg);
   const isBehindRidge = ridgeShadows.some((shadow) => containsTime(shadow, timeMs));
   const timeText = formatTime(timeMs, timeFormat);
-  const sunText = `Sun ${formatAltitude(sun.altitudeDeg)} · ${formatBearing(sun.azimuthDeg)}`;
-  const phaseText = LIGHT_PHASE_NAMES[phase] + (isBehindRidge ? ' · sun behind the ridge' : '');
+  const sunText = formatSunPosition(sun);
+  const phaseText = LIGHT_PHASE_NAMES[phase] + (isBehindRidge ? ' · behind the ridge' : '');
 
   function moveCursor(targetMs: number): void {
     const nextMs = clampValue(
@@ -65,8 +71,7 @@ export function TimelineCursor({
       scale.interval.startMs,
       scale.interval.endMs - MINUTE_MS,
     );
-    const nextSun = getBodyPosition('sun', location, nextMs);
-    if (getLightPhase(nextSun.geometricAltitudeDeg) !== phase) haptics.playTick();
+    if (getLightPhaseAt(location, nextMs) !== phase) haptics.playTick();
     setDraggedMs(nextMs);
   }
 

@@ -1,7 +1,7 @@
 const EVENING_MS = Date.parse('2027-04-09T17:00Z');
 const SUNSET_MS = Date.parse('2027-04-09T19:09Z');
 
-export const GOLDEN_HOUR = {
+const GOLDEN_HOUR = {
   startMs: Date.parse('2027-04-09T18:33Z'),
   endMs: Date.parse('2027-04-09T19:25Z'),
   phase: 'golden',

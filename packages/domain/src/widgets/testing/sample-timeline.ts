@@ -1,6 +1,6 @@
 import { DEFAULT_TREATMENTS } from '@golden-hour/api-contract';
 import { applyOwnedPlans, createTrialEntitlement } from '../../entitlement';
-import { CABO_DA_ROCA } from '../../reminders/testing/samples';
+import { CABO_DA_ROCA } from '../../testing/locations';
 import { buildWidgetTimeline } from '../build-timeline';
 
 /** 18:51 at Cabo da Roca. Golden hour is 19:33 – 20:25, and the sun sets at 20:09. */

@@ -1,5 +1,5 @@
 import { VERDICT_LABEL_NAMES, type VerdictLabel } from '@golden-hour/domain/forecast';
-import { formatIsoDate } from '@golden-hour/domain/time';
+import { formatIsoDate, getDayOfMonth } from '@golden-hour/domain/time';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../ui/card';
@@ -74,7 +74,7 @@ export function RankingGrid({
               maxFontSizeMultiplier={1}
               style={styles.cell}
             >
-              {`${formatIsoDate(isoDate, 'dayName').charAt(0)}\n${new Date(isoDate).getUTCDate()}`}
+              {`${formatIsoDate(isoDate, 'dayName').charAt(0)}\n${getDayOfMonth(isoDate)}`}
             </Text>
           ))}
         </Row>

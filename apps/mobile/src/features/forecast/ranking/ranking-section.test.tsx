@@ -37,7 +37,7 @@ it('opens with the best window', async () => {
 it.each([
   ['spot', () => screen.getByLabelText('Change place, Cape')],
   ['minute', () => screen.getByText('19:33')],
-])('opens Today at the %s of a window', async (_description, getElement) => {
+])('opens Today at the %s of a window', async (_case, getElement) => {
   await renderRanking([BEACH, CAPE]);
 
   await pressButton(/^Best chance/);
@@ -65,7 +65,7 @@ it('drops a window when it ends', async () => {
 it('says when a ridge hides the sun', async () => {
   await renderRanking([{ ...CAPE, horizonPoints: createRidge(12, [45, 135, 225, 315]) }]);
 
-  expect(screen.getByLabelText(/^Best chance.*The sun stays behind the ridge/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Best chance.*The ridge keeps the sun off/)).toBeOnTheScreen();
 });
 
 it('ranks only the ten nearest spots', async () => {

@@ -10,6 +10,7 @@ import { useNowMs } from '../../../hooks/use-clock';
 import { useTabNavigation } from '../../../hooks/use-tab-navigation';
 import type { PlanningLocation } from '../../../store/planning-location';
 import { spotsTable, type Spot } from '../../../store/schema';
+import { deleteSpots } from '../../../store/spots';
 import { useTable } from '../../../store/store-hooks';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
@@ -79,10 +80,10 @@ function SpotRanking({ spots, origin }: { spots: Spot[]; origin: PlanningLocatio
 /** Ranks the coming windows of the saved spots that are nearest to `origin`. */
 export function RankingSection({ origin }: { origin: PlanningLocation }): ReactElement {
   const navigateToTab = useTabNavigation();
-  const { rows: spots, invalidRowCount } = useTable(spotsTable);
+  const { rows: spots, invalidRowIds } = useTable(spotsTable);
   return (
     <ScrollContent>
-      <InvalidRowsNotice invalidRowCount={invalidRowCount} itemName="spot" />
+      <InvalidRowsNotice rowIds={invalidRowIds} itemName="spot" deleteRows={deleteSpots} />
       {spots.length > 0 ? (
         <SpotRanking spots={spots} origin={origin} />
       ) : (

@@ -9,7 +9,7 @@ import {
   type PlanningLocation,
 } from '../../../store/planning-location';
 import { horizonProfilesTable, type HorizonProfile, type Spot } from '../../../store/schema';
-import { useRows } from '../../../store/store-hooks';
+import { useTableItems } from '../../../store/store-hooks';
 
 const MAX_RANKED_SPOT_COUNT = 10;
 
@@ -21,7 +21,7 @@ function useProfiles(spots: Spot[], source: HorizonProfile['source']): (HorizonP
       spots.map(({ id }) => horizonProfilesTable.getRow(store, getHorizonProfileId(id, source))),
     [spots, source],
   );
-  return useRows(horizonProfilesTable, selectProfiles);
+  return useTableItems(horizonProfilesTable, selectProfiles);
 }
 
 /** Returns the ten of `allSpots` that are nearest to `origin`, each with its horizon. */

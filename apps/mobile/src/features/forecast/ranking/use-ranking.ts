@@ -12,7 +12,7 @@ import { useNowMs } from '../../../hooks/use-clock';
 import { useForecastRefresh, type ForecastState } from '../../../hooks/use-forecast';
 import { readCachedForecast } from '../../../store/forecasts';
 import { forecastsTable, treatmentsSetting, unitsSetting } from '../../../store/schema';
-import { useRows, useSetting } from '../../../store/store-hooks';
+import { useTableItems, useSetting } from '../../../store/store-hooks';
 import type { SpotLocation } from './use-nearest-locations';
 
 export type SpotWindow = RankedWindow<SpotLocation>;
@@ -40,7 +40,7 @@ export function useRanking(locations: SpotLocation[], subject: RatedSubject): Ra
     (store: Store) => locations.map((location) => readCachedForecast(store, location)),
     [locations],
   );
-  const rows = useRows(forecastsTable, selectRows);
+  const rows = useTableItems(forecastsTable, selectRows);
 
   const windows = useMemo(() => {
     const inputs = locations.map((location, index) => {

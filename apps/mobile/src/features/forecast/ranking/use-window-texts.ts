@@ -18,7 +18,7 @@ import type { SpotWindow } from './use-ranking';
 type WindowTexts = {
   /** "Fri 9 Apr, 19:33 – 20:25" */
   timeText: string;
-  reasons: string[];
+  reasonText: string;
   /** "12 km away · Less certain" */
   detailText: string;
 };
@@ -29,7 +29,7 @@ function formatNight(isoDate: string): string {
 }
 
 export function useWindowTexts(window: SpotWindow, subject: RatedSubject): WindowTexts {
-  const { location, interval, mainReason, isBehindRidge, isUncertain } = window;
+  const { location, interval, reasons, isUncertain } = window;
   const { timeZone } = location;
   const origin = useSelectedLocation();
   const deviceTimeZone = useDeviceTimeZone();
@@ -40,7 +40,6 @@ export function useWindowTexts(window: SpotWindow, subject: RatedSubject): Windo
   const dateText = isNight
     ? formatNight(getNightDate(interval.startMs, timeZone))
     : formatDate(interval.startMs, timeZone);
-  const ridgeText = isBehindRidge ? `The ${isNight ? 'core' : 'sun'} stays behind the ridge` : null;
   const details = [
     origin.spot?.id === location.spot.id
       ? 'Selected spot'
@@ -50,7 +49,7 @@ export function useWindowTexts(window: SpotWindow, subject: RatedSubject): Windo
   ];
   return {
     timeText: `${dateText}, ${formatTimeRange(interval, timeFormat)}`,
-    reasons: [mainReason, ridgeText].filter((reason) => reason !== null),
+    reasonText: reasons[0] ?? '',
     detailText: details.filter(Boolean).join(' · '),
   };
 }

@@ -23,13 +23,13 @@ const HERO_TONES: Record<RatedSubject, HeroTone> = {
 type WindowViewProps = { window: SpotWindow; subject: RatedSubject; onPress: () => void };
 
 export function BestWindowCard({ window, subject, onPress }: WindowViewProps): ReactElement {
-  const { timeText, reasons, detailText } = useWindowTexts(window, subject);
+  const { timeText, reasonText, detailText } = useWindowTexts(window, subject);
   return (
     <HeroCard
       tone={HERO_TONES[subject]}
       overline={`Best chance · ${VERDICT_LABEL_NAMES[window.label]} · score ${window.score}`}
       headline={window.location.name}
-      lines={[timeText, ...reasons, detailText]}
+      lines={[timeText, reasonText, detailText]}
       onPress={onPress}
     />
   );
@@ -37,9 +37,9 @@ export function BestWindowCard({ window, subject, onPress }: WindowViewProps): R
 
 export function WindowRow({ window, subject, onPress }: WindowViewProps): ReactElement {
   const { location, score, label } = window;
-  const { timeText, reasons, detailText } = useWindowTexts(window, subject);
+  const { timeText, reasonText, detailText } = useWindowTexts(window, subject);
   const labelName = VERDICT_LABEL_NAMES[label];
-  const texts = [location.name, labelName, `score ${score}`, timeText, ...reasons, detailText];
+  const texts = [location.name, labelName, `score ${score}`, timeText, reasonText, detailText];
 
   return (
     <Touchable aria-label={texts.join(', ')} onPress={onPress}>
@@ -56,11 +56,7 @@ export function WindowRow({ window, subject, onPress }: WindowViewProps): ReactE
             <Icon glyph={ChevronRight} size={16} />
           </Row>
           <Text>{timeText}</Text>
-          {reasons.map((reason) => (
-            <Text key={reason} color="secondaryText">
-              {reason}
-            </Text>
-          ))}
+          <Text color="secondaryText">{reasonText}</Text>
           <Text variant="caption" color="secondaryText">
             {detailText}
           </Text>

@@ -1,5 +1,10 @@
 import { formatBearing, formatCompassName, formatCoordinates } from '@golden-hour/domain/geo';
-import { expandInterval, formatTime, listSampleTimes, MINUTE_MS } from '@golden-hour/domain/time';
+import {
+  createCenteredInterval,
+  formatTime,
+  listSampleTimes,
+  MINUTE_MS,
+} from '@golden-hour/domain/time';
 import { formatDistance, formatLength, type Units } from '@golden-hour/domain/units';
 import {
   computeViewpoint,
@@ -53,7 +58,7 @@ export function CrossingDetails({
   const [offsetMs, setOffsetMs] = useState(0);
   const { body, subject, distanceM, groundElevationM } = query;
   const interval = useMemo(
-    () => expandInterval({ startMs: crossing.timeMs, endMs: crossing.timeMs }, PATH_MARGIN_MS),
+    () => createCenteredInterval(crossing.timeMs, PATH_MARGIN_MS),
     [crossing],
   );
   const path = useMemo(
@@ -80,7 +85,7 @@ export function CrossingDetails({
         timeFormat={timeFormat}
         path={path}
         viewpoint={viewpoint}
-        onSelectTime={(chosenMs) => setOffsetMs(chosenMs - crossing.timeMs)}
+        onSelectTime={(selectedMs) => setOffsetMs(selectedMs - crossing.timeMs)}
       />
       <Card>
         <Slider

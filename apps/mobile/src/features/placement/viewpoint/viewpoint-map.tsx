@@ -14,7 +14,7 @@ import { Chip } from '../../../ui/chip';
 import { useColors } from '../../../ui/theme';
 import { spacing } from '../../../ui/tokens';
 
-const METRES_PER_POINT_AT_ZOOM_0 = 78_272;
+const ZOOM_0_M_PER_POINT = 78_272;
 const MAX_ZOOM = 18;
 /** The greatest distance on the screen between the two locations that the map fits. */
 const MAX_SPAN_POINTS = 170;
@@ -24,7 +24,7 @@ function fitLocations(
   second: GeoLocation,
 ): { center: GeoLocation; zoom: number } {
   const spanM = getDistanceM(first, second);
-  const worldScale = METRES_PER_POINT_AT_ZOOM_0 * Math.cos(first.lat * RADIANS_PER_DEGREE);
+  const worldScale = ZOOM_0_M_PER_POINT * Math.cos(first.lat * RADIANS_PER_DEGREE);
   const exactZoom = Math.min(MAX_ZOOM, Math.log2((worldScale * MAX_SPAN_POINTS) / spanM));
   return {
     center: getDestination(first, getBearingDeg(first, second), spanM / 2),

@@ -7,9 +7,9 @@ import {
 } from '@golden-hour/domain/time';
 import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import type { Store } from 'tinybase';
-import { HorizonChart } from '../../../components/horizon-chart';
+import { HorizonChart } from '../../../components/horizon/horizon-chart';
 import { HorizonProfileRow } from '../../../components/horizon/horizon-profile-row';
 import { TerrainHorizonControl } from '../../../components/horizon/terrain-horizon-control';
 import { InvalidRowsNotice } from '../../../components/invalid-rows-notice';
@@ -22,7 +22,7 @@ import {
   lastLocationSetting,
   type HorizonProfile,
 } from '../../../store/schema';
-import { useRow, useStore } from '../../../store/store-hooks';
+import { useRow, useStore, useTableItems } from '../../../store/store-hooks';
 import { Button } from '../../../ui/button';
 import { Card } from '../../../ui/card';
 import { ListSection, SectionTitle } from '../../../ui/list-section';
@@ -30,10 +30,16 @@ import { Notice } from '../../../ui/notice';
 import type { SpotSectionProps } from './section-props';
 
 /** Reads only this spot's rows, because validating every profile takes milliseconds each. */
-function countInvalidProfiles(store: Store, spotId: string): number {
-  return [getHorizonProfileId(spotId, 'measured'), getHorizonProfileId(spotId, 'terrain')].filter(
-    (id) => store.hasRow(horizonProfilesTable.id, id) && !horizonProfilesTable.getRow(store, id),
-  ).length;
+function useInvalidProfileIds(spotId: string): string[] {
+  const selectInvalidIds = useCallback(
+    (store: Store) =>
+      [getHorizonProfileId(spotId, 'measured'), getHorizonProfileId(spotId, 'terrain')].filter(
+        (id) =>
+          store.hasRow(horizonProfilesTable.id, id) && !horizonProfilesTable.getRow(store, id),
+      ),
+    [spotId],
+  );
+  return useTableItems(horizonProfilesTable, selectInvalidIds);
 }
 
 function formatDirectSun(
@@ -73,6 +79,7 @@ function HorizonCard({ location, measuredProfile }: HorizonCardProps): ReactElem
 export function HorizonSection({ spot, location }: SpotSectionProps): ReactElement {
   const store = useStore();
   const measuredProfile = useRow(horizonProfilesTable, getHorizonProfileId(spot.id, 'measured'));
+  const invalidProfileIds = useInvalidProfileIds(spot.id);
 
   function openHorizonScan(): void {
     lastLocationSetting.setValue(store, createSpotSelection(spot));
@@ -83,8 +90,9 @@ export function HorizonSection({ spot, location }: SpotSectionProps): ReactEleme
     <>
       <SectionTitle>Horizon</SectionTitle>
       <InvalidRowsNotice
-        invalidRowCount={countInvalidProfiles(store, spot.id)}
+        rowIds={invalidProfileIds}
         itemName="horizon"
+        deleteRows={horizonProfilesTable.deleteRows}
       />
       {location.horizonPoints.length > 0 ? (
         <HorizonCard location={location} measuredProfile={measuredProfile} />

@@ -1,4 +1,8 @@
-import { findDirectSunLimit, formatLightWindowName } from '@golden-hour/domain/astronomy';
+import {
+  DIRECT_SUN_LIMIT_LABELS,
+  findDirectSunLimit,
+  formatLightWindowName,
+} from '@golden-hour/domain/astronomy';
 import { formatAzimuth, formatBearing, formatCompassName } from '@golden-hour/domain/geo';
 import { getLightSide } from '@golden-hour/domain/spots';
 import { formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/time';
@@ -46,8 +50,8 @@ export function NextLightSection({ spot, location }: SpotSectionProps): ReactEle
   const directionText = `light from the ${formatCompassName(azimuthDeg)}, ${formatAzimuth(azimuthDeg)}`;
   const lines = [`${formatDate(startMs, spot.timeZone)} · ${directionText}`];
   if (sunLimit) {
-    const verb = sunLimit.type === 'set' ? 'ends' : 'starts';
-    lines.push(`Direct sun ${verb} at ${formatTime(sunLimit.timeMs, timeFormat)}`);
+    const { type, timeMs } = sunLimit;
+    lines.push(`${DIRECT_SUN_LIMIT_LABELS[type]} ${formatTime(timeMs, timeFormat)}`);
   }
 
   return (

@@ -28,7 +28,10 @@ function UndoButton({ result: { addedSpots }, onUndone }: ImportSummaryProps): R
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deleteSpots(store, addedSpots);
+    deleteSpots(
+      store,
+      addedSpots.map(({ id }) => id),
+    );
     onUndone();
   }
 

@@ -8,6 +8,7 @@ import { InvalidRowsNotice } from '../../../components/invalid-rows-notice';
 import { SearchField } from '../../../components/search-field';
 import { useSelectedLocation } from '../../../hooks/use-selected-location';
 import { useSpotSearch } from '../../../hooks/use-spot-search';
+import { deleteSpots } from '../../../store/spots';
 import { Button } from '../../../ui/button';
 import { Chip } from '../../../ui/chip';
 import { EmptyState } from '../../../ui/empty-state';
@@ -37,11 +38,13 @@ export function SpotList(): ReactElement {
   const origin = useSelectedLocation();
   const [queryText, setQueryText] = useState('');
   const [sortOrder, setSortOrder] = useState<(typeof SORT_ORDERS)[number]>('name');
-  const { spots, allSpots, invalidRowCount } = useSpotSearch(
+  const { spots, allSpots, invalidRowIds } = useSpotSearch(
     queryText,
     sortOrder === 'distance' ? origin : null,
   );
-  const invalidRowsNotice = <InvalidRowsNotice invalidRowCount={invalidRowCount} itemName="spot" />;
+  const invalidRowsNotice = (
+    <InvalidRowsNotice rowIds={invalidRowIds} itemName="spot" deleteRows={deleteSpots} />
+  );
 
   if (allSpots.length === 0) {
     return (

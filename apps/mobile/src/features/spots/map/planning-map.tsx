@@ -1,5 +1,4 @@
-import { getBodyPosition } from '@golden-hour/domain/astronomy';
-import { formatAltitude, formatBearing } from '@golden-hour/domain/geo';
+import { formatSunPosition, getBodyPosition } from '@golden-hour/domain/astronomy';
 import { formatTime, MINUTE_MS, roundToMinute } from '@golden-hour/domain/time';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
@@ -41,7 +40,7 @@ export function PlanningMap(): ReactElement {
   const { lat, lon, spot } = location;
   const sun = getBodyPosition('sun', location, timeMs);
   const timeText = formatTime(timeMs, timeFormat);
-  const sunText = `Sun ${formatAltitude(sun.altitudeDeg)} · ${formatBearing(sun.azimuthDeg)}`;
+  const sunText = formatSunPosition(sun);
 
   return (
     <ScrollView

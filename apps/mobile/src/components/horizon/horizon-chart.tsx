@@ -5,10 +5,10 @@ import { MINUTE_MS, type Interval } from '@golden-hour/domain/time';
 import { area, line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Column, Row } from '../ui/layout';
-import { Text } from '../ui/text';
-import { useColors } from '../ui/theme';
-import { useLayoutWidth } from '../ui/use-layout-width';
+import { Column, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { useColors } from '../../ui/theme';
+import { useLayoutWidth } from '../../ui/use-layout-width';
 
 const HEIGHT = 130;
 const SUN_STEP_MS = 5 * MINUTE_MS;
