@@ -77,7 +77,7 @@ describe('two instances under load, while the database drops their connections',
 describe('an instance whose connections stop answering', () => {
   const proxy = setUpDatabaseProxy(context);
 
-  it('fails one request, then reconnects', async () => {
+  it('reconnects after one failed request', async () => {
     const instance = await startInstance(proxy.databaseUrl);
     proxy.stallConnections();
 
