@@ -9,6 +9,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The app's code does not use Reanimated, and every test file would load its 2,000 modules.
+jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
+
 // Loads the library as on a phone. With Node's Buffer in sight, it would take Expo's TextDecoder,
 // which knows only UTF-8, for Node's.
 jest.mock('@exodus/bytes/encoding.js', () => {

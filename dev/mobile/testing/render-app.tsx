@@ -53,6 +53,11 @@ export async function pressButton(name) {
   await runAction(() => fireEvent.press(screen.getByRole('button', { name })));
 }
 
+/** Queries by label, because a tab has the role `button` on iOS and `tab` on Android. */
+export async function openTab(title) {
+  await runAction(() => fireEvent.press(screen.getByLabelText(`${title} tab`)));
+}
+
 export async function selectOption(name) {
   await runAction(() => fireEvent.press(screen.getByRole('radio', { name })));
 }
