@@ -20,18 +20,35 @@ export type SpotFile = {
   otherContent: Set<OtherContent>;
 };
 
-/** One chunk takes about a frame to parse without a JIT. */
-const CHUNK_BYTE_COUNT = 16_384;
+// One chunk takes about a frame to parse, or to count, without a JIT.
+const PARSE_CHUNK_BYTE_COUNT = 16_384;
+const COUNT_CHUNK_BYTE_COUNT = 131_072;
+const POINT_CLOSING_TAG = /<\/(?:wpt|placemark)>/gi;
 
-function* decodeChunks(bytes: Uint8Array): Generator<{ text: string; byteCount: number }> {
+function* decodeChunks(
+  bytes: Uint8Array,
+  chunkByteCount: number,
+): Generator<{ text: string; byteCount: number }> {
   try {
     const decoder = new TextDecoder(sniffEncoding(bytes, { xml: true }), { fatal: true });
-    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
-      const chunk = bytes.subarray(offset, offset + CHUNK_BYTE_COUNT);
+    for (let offset = 0; offset < bytes.length; offset += chunkByteCount) {
+      const chunk = bytes.subarray(offset, offset + chunkByteCount);
       yield { text: decoder.decode(chunk, { stream: true }), byteCount: chunk.length };
     }
   } catch (cause) {
     throw new SpotFileError('invalidEncoding', { cause });
+  }
+}
+
+/** Counts closing tags, which refuses an oversized file long before parsing reaches the limit. */
+async function verifyPointCount(documents: Uint8Array[], options: ProgressOptions): Promise<void> {
+  let pointCount = 0;
+  for (const document of documents) {
+    for (const { text } of decodeChunks(document, COUNT_CHUNK_BYTE_COUNT)) {
+      pointCount += text.match(POINT_CLOSING_TAG)?.length ?? 0;
+      if (pointCount > MAX_POINT_COUNT) throw new SpotFileError('tooManyPoints');
+      await reportProgress(0, options);
+    }
   }
 }
 
@@ -61,6 +78,7 @@ export async function parseSpotFile(
   const documents = isZipArchive(bytes)
     ? await unzipDocuments(bytes, () => reportProgress(0, options))
     : [bytes];
+  await verifyPointCount(documents, options);
   const totalByteCount = documents.reduce((sum, { length }) => sum + length, 0);
   let readByteCount = 0;
   const file: SpotFile = {
@@ -76,7 +94,7 @@ export async function parseSpotFile(
       onPoint: (point) => addPoint(file, point),
       onOtherContent: (content) => file.otherContent.add(content),
     });
-    for (const { text, byteCount } of decodeChunks(document)) {
+    for (const { text, byteCount } of decodeChunks(document, PARSE_CHUNK_BYTE_COUNT)) {
       reader.writeText(text);
       readByteCount += byteCount;
       await reportProgress(readByteCount / totalByteCount, options);
