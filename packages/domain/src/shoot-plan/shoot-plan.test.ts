@@ -9,6 +9,7 @@ it('formats the plan of a moment', () => {
     'Fri 9 Apr 2027, 19:59, Lisbon time (UTC+1)',
     'Window: 19:33 – 20:25',
     'Sun at 279° W, 1° high',
+    'Moon at 273° W, 36° high',
     '38.78040° N, 9.49890° W',
     'https://www.openstreetmap.org/?mlat=38.78040&mlon=-9.49890',
   ]);

@@ -1,4 +1,10 @@
-import { findEnclosingLightPhase, getBodyPosition, LIGHT_PHASE_NAMES } from '../astronomy';
+import {
+  BODY_NAMES,
+  findEnclosingLightPhase,
+  getBodyPosition,
+  LIGHT_PHASE_NAMES,
+  type CelestialBody,
+} from '../astronomy';
 import { formatAltitude, formatBearing, formatCoordinates, type GeoLocation } from '../geo';
 import {
   formatDate,
@@ -35,11 +41,18 @@ const MIN_EVENT_MS = 15 * MINUTE_MS;
 /** About a metre, which an alignment needs. */
 const COORDINATE_FRACTION_DIGITS = 5;
 
+function formatDirection(body: CelestialBody, location: GeoLocation, timeMs: number): string {
+  const { azimuthDeg, altitudeDeg } = getBodyPosition(body, location, timeMs);
+  return `${BODY_NAMES[body]} at ${formatBearing(azimuthDeg)}, ${formatAltitude(altitudeDeg, 0)}`;
+}
+
 /** Returns the plan for the light at `timeMs`. */
 export function createMomentPlan(location: ShootPlan['location'], timeMs: number): ShootPlan {
   const interval = findEnclosingLightPhase(location, timeMs);
-  const { azimuthDeg, altitudeDeg } = getBodyPosition('sun', location, timeMs);
-  const directionText = `Sun at ${formatBearing(azimuthDeg)}, ${formatAltitude(altitudeDeg, 0)}`;
+  const hasMoon =
+    interval.phase !== 'day' && getBodyPosition('moon', location, timeMs).altitudeDeg > 0;
+  const bodies: CelestialBody[] = hasMoon ? ['sun', 'moon'] : ['sun'];
+  const directionText = bodies.map((body) => formatDirection(body, location, timeMs)).join('\n');
   return { title: LIGHT_PHASE_NAMES[interval.phase], location, timeMs, interval, directionText };
 }
 

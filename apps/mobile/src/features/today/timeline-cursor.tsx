@@ -5,7 +5,7 @@ import {
   getLightPhaseAt,
   LIGHT_PHASE_NAMES,
 } from '@golden-hour/domain/astronomy';
-import { clampValue } from '@golden-hour/domain/geo';
+import { clampValue, formatAltitude, formatAzimuth } from '@golden-hour/domain/geo';
 import {
   containsTime,
   formatTime,
@@ -59,6 +59,7 @@ export function TimelineCursor({
 
   const timeMs = draggedMs ?? focusMs;
   const sun = getBodyPosition('sun', location, timeMs);
+  const moon = getBodyPosition('moon', location, timeMs);
   const phase = getLightPhase(sun.geometricAltitudeDeg);
   const isBehindRidge = ridgeShadows.some((shadow) => containsTime(shadow, timeMs));
   const timeText = formatTime(timeMs, timeFormat);
@@ -116,7 +117,7 @@ export function TimelineCursor({
           <TextButton label="Back to now" onPress={() => setDraggedMs(null)} />
         ) : (
           <Text variant="caption" color="secondaryText">
-            Dashed: moon
+            Moon (dashed) {formatAltitude(moon.altitudeDeg, 0)} · {formatAzimuth(moon.azimuthDeg)}
           </Text>
         )}
       </Row>
