@@ -22,6 +22,9 @@ const transformIgnorePatterns = [
   '/node_modules/@react-native/babel-preset/',
 ];
 
+// Jest's sandbox makes each lookup of a global slow. Minute scans and React make millions.
+const sandboxInjectedGlobals = ['Array', 'Math', 'Object', 'Reflect'];
+
 function createNodeProject(displayName, directories) {
   return {
     displayName,
@@ -30,8 +33,7 @@ function createNodeProject(displayName, directories) {
       '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'jest', platform: 'web', isServer: true } }],
     },
     transformIgnorePatterns,
-    // Jest's sandbox makes each lookup of a global slow, and the minute scans make millions.
-    sandboxInjectedGlobals: ['Math'],
+    sandboxInjectedGlobals,
   };
 }
 
@@ -49,6 +51,7 @@ function createMobileProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/dev/mobile/testing/jest-setup.ts'],
     clearMocks: true,
+    sandboxInjectedGlobals,
   };
 }
 
