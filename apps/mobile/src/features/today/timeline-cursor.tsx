@@ -117,7 +117,7 @@ export function TimelineCursor({
           <TextButton label="Back to now" onPress={() => setDraggedMs(null)} />
         ) : (
           <Text variant="caption" color="secondaryText">
-            Moon (dashed) {formatAltitude(moon.altitudeDeg, 0)} · {formatAzimuth(moon.azimuthDeg)}
+            - - Moon {formatAltitude(moon.altitudeDeg, 0)} · {formatAzimuth(moon.azimuthDeg)}
           </Text>
         )}
       </Row>

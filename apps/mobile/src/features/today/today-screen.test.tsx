@@ -87,7 +87,7 @@ describe('timeline', () => {
   it('shows the moon at the cursor', async () => {
     await renderApp();
 
-    expect(screen.getByText('Moon (dashed) 48° high · 262°')).toBeOnTheScreen();
+    expect(screen.getByText('- - Moon 48° high · 262°')).toBeOnTheScreen();
   });
 
   it('renders neither the chart nor the list during a drag', async () => {

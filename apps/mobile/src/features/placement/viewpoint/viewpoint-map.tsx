@@ -17,7 +17,7 @@ import { spacing } from '../../../ui/tokens';
 const ZOOM_0_M_PER_POINT = 78_272;
 const MAX_ZOOM = 18;
 /** The greatest distance on the screen between the two locations that the map fits. */
-const MAX_SPAN_POINTS = 170;
+const MAX_SPAN_POINTS = 150;
 
 function fitLocations(
   first: GeoLocation,
