@@ -106,6 +106,17 @@ describe('map', () => {
 });
 
 describe('list', () => {
+  it('names the zone of a row that differs from the zone in the header', async () => {
+    function addSpots({ store }) {
+      addSelectedSpot(store);
+      addSpot(store, { timeZone: 'Europe/Lisbon' });
+    }
+
+    await renderApp({ url: '/spots?view=list', arrange: addSpots });
+
+    expect(screen.getByText(/Lisbon time/)).toBeOnTheScreen();
+  });
+
   function renderList(units = 'metric') {
     function arrangeStore({ store }) {
       unitsSetting.setValue(store, units);

@@ -1,15 +1,10 @@
 import { getNightDate } from '@golden-hour/domain/astronomy';
 import type { RatedSubject } from '@golden-hour/domain/forecast';
 import { getDistanceM } from '@golden-hour/domain/geo';
-import {
-  addDays,
-  formatDate,
-  formatIsoDate,
-  formatTimeRange,
-  formatTimeZone,
-} from '@golden-hour/domain/time';
+import { addDays, formatDate, formatIsoDate, formatTimeRange } from '@golden-hour/domain/time';
 import { formatDistance } from '@golden-hour/domain/units';
-import { useDeviceTimeZone, useTimeFormat } from '../../../hooks/use-clock';
+import { useTimeFormat } from '../../../hooks/use-clock';
+import { useRowTimeZoneText } from '../../../hooks/use-row-time-zone';
 import { useSelectedLocation } from '../../../hooks/use-selected-location';
 import { unitsSetting } from '../../../store/schema';
 import { useSetting } from '../../../store/store-hooks';
@@ -32,7 +27,7 @@ export function useWindowTexts(window: SpotWindow, subject: RatedSubject): Windo
   const { location, interval, reasons, isUncertain } = window;
   const { timeZone } = location;
   const origin = useSelectedLocation();
-  const deviceTimeZone = useDeviceTimeZone();
+  const timeZoneText = useRowTimeZoneText(timeZone, interval.startMs);
   const timeFormat = useTimeFormat(timeZone);
   const [units] = useSetting(unitsSetting);
 
@@ -45,7 +40,7 @@ export function useWindowTexts(window: SpotWindow, subject: RatedSubject): Windo
       ? 'Selected spot'
       : `${formatDistance(getDistanceM(origin, location), units)} away`,
     isUncertain && 'Less certain',
-    timeZone !== deviceTimeZone && formatTimeZone(timeZone, interval.startMs),
+    timeZoneText,
   ];
   return {
     timeText: `${dateText}, ${formatTimeRange(interval, timeFormat)}`,

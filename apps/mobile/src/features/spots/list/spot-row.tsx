@@ -1,9 +1,10 @@
 import { LIGHT_PHASE_NAMES } from '@golden-hour/domain/astronomy';
 import { getDistanceM, type GeoLocation } from '@golden-hour/domain/geo';
-import { formatDate, formatTimeRange, formatTimeZone } from '@golden-hour/domain/time';
+import { formatDate, formatTimeRange } from '@golden-hour/domain/time';
 import { formatDistance } from '@golden-hour/domain/units';
 import { memo, type ReactElement } from 'react';
-import { useDeviceTimeZone, useTimeFormat } from '../../../hooks/use-clock';
+import { useTimeFormat } from '../../../hooks/use-clock';
+import { useRowTimeZoneText } from '../../../hooks/use-row-time-zone';
 import { useSelectedDate } from '../../../hooks/use-selected-date';
 import { unitsSetting, type Spot } from '../../../store/schema';
 import { useSetting } from '../../../store/store-hooks';
@@ -17,16 +18,16 @@ type SpotRowProps = { spot: Spot; origin: GeoLocation };
 export const SpotRow = memo(function SpotRow({ spot, origin }: SpotRowProps): ReactElement {
   const { timeZone } = spot;
   const [units] = useSetting(unitsSetting);
-  const deviceTimeZone = useDeviceTimeZone();
   const timeFormat = useTimeFormat(timeZone);
   const { day, isToday } = useSelectedDate(timeZone);
   const lightWindow = useNextLightWindow(spot);
 
   const { phase, startMs } = lightWindow;
+  const timeZoneText = useRowTimeZoneText(timeZone, startMs);
   const subtitleParts = [
     `${LIGHT_PHASE_NAMES[phase]} ${formatTimeRange(lightWindow, timeFormat)}`,
     (!isToday || startMs >= day.endMs) && formatDate(startMs, timeZone),
-    timeZone !== deviceTimeZone && formatTimeZone(timeZone, startMs),
+    timeZoneText,
   ];
   return (
     <ListRow
