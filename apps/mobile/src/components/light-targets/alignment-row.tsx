@@ -8,6 +8,7 @@ import { useShowOnToday } from '../../hooks/use-show-on-today';
 import type { PlanningLocation } from '../../store/planning-location';
 import { ListRow } from '../../ui/list-row';
 import { SharePlanButton } from '../share-plan/share-plan-button';
+import { listRidgeWarnings } from './ridge-warning';
 
 type AlignmentRowProps = {
   location: PlanningLocation;
@@ -38,7 +39,10 @@ export function AlignmentRow({
     <ListRow
       title={formatDate(timeMs, location.timeZone, 'full')}
       value={formatTime(timeMs, timeFormat)}
-      subtitle={`${formatTimeRange(alignment, timeFormat)} · ${detailText}`}
+      subtitle={[
+        `${formatTimeRange(alignment, timeFormat)} · ${detailText}`,
+        ...listRidgeWarnings(location, alignment),
+      ].join('\n')}
       onPress={() => showOnToday(timeMs)}
       accessory={<SharePlanButton isCompact createPlan={createPlan} />}
     />

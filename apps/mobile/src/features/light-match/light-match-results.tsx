@@ -4,6 +4,7 @@ import { formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/tim
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AlignmentRow } from '../../components/light-targets/alignment-row';
 import { ClosestApproachRow } from '../../components/light-targets/closest-approach-row';
+import { listRidgeWarnings } from '../../components/light-targets/ridge-warning';
 import {
   SaveTargetButton,
   type LightTargetFields,
@@ -75,6 +76,7 @@ export function LightMatchResults({ target, photoCard }: LightMatchResultsProps)
         headline={formatTime(firstMatch.closestAtMs, timeFormat)}
         lines={[
           `${formatTimeRange(firstMatch, timeFormat)} · face ${formatBearing(getFacingDeg(firstMatch))}`,
+          ...listRidgeWarnings(location, firstMatch),
         ]}
         onPress={() => showOnToday(firstMatch.closestAtMs)}
       />

@@ -1,5 +1,5 @@
 import { pressButton, renderApp, selectOption } from '@golden-hour/dev-mobile/testing/render-app';
-import { addSelectedSpot } from '@golden-hour/dev-mobile/testing/spots';
+import { addSelectedSpot, createRidge } from '@golden-hour/dev-mobile/testing/spots';
 import { screen } from '@testing-library/react-native';
 import { lightTargetsTable } from '../../store/schema';
 
@@ -28,6 +28,18 @@ it('keeps the angle of the camera to the sun', async () => {
   await pickPhoto('Sunset in the Algarve');
 
   expect(screen.getByText(/Face south-west, 23[01]°/)).toBeOnTheScreen();
+});
+
+it('says when a ridge hides the matching sun', async () => {
+  const horizonPoints = createRidge(20, [240, 270, 300]);
+
+  await pickPhoto('Sunset in the Algarve', {
+    arrange: ({ store }) => addSelectedSpot(store, { horizonPoints }),
+  });
+
+  expect(
+    screen.getByRole('button', { name: /^Best on.*Behind the ridge from here/ }),
+  ).toBeOnTheScreen();
 });
 
 it('says when the azimuth never recurs', async () => {

@@ -4,6 +4,7 @@ import { DAY_MS, formatDate, formatTime } from '@golden-hour/domain/time';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useMemo, type ReactElement } from 'react';
 import { AlignmentRow } from '../../components/light-targets/alignment-row';
+import { listRidgeWarnings } from '../../components/light-targets/ridge-warning';
 import { SaveTargetButton } from '../../components/light-targets/save-target-button';
 import { useTimeFormat } from '../../hooks/use-clock';
 import { useSearchStartMs } from '../../hooks/use-search-start';
@@ -78,7 +79,10 @@ export function PlacementResults({
           tone={body === 'sun' ? 'golden' : 'night'}
           overline={`Next on ${formatDate(nextMatch.closestAtMs, timeZone, 'full')}`}
           headline={formatTime(nextMatch.closestAtMs, timeFormat)}
-          lines={[formatSky(body, location, nextMatch.closestAtMs)]}
+          lines={[
+            formatSky(body, location, nextMatch.closestAtMs),
+            ...listRidgeWarnings(location, nextMatch),
+          ]}
           onPress={() => showOnToday(nextMatch.closestAtMs)}
         />
       )}
