@@ -1,10 +1,13 @@
 import { findLightMatches, type Alignment } from '@golden-hour/domain/astronomy';
 import { formatAltitude, formatBearing } from '@golden-hour/domain/geo';
-import { formatDate, formatTime, formatTimeRange } from '@golden-hour/domain/time';
+import { formatTimeRange } from '@golden-hour/domain/time';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AlignmentRow } from '../../components/light-targets/alignment-row';
+import { AlignmentCard } from '../../components/light-targets/alignment-card';
+import {
+  AlignmentList,
+  formatAlignmentOffset,
+} from '../../components/light-targets/alignment-list';
 import { ClosestApproachRow } from '../../components/light-targets/closest-approach-row';
-import { listRidgeWarnings } from '../../components/light-targets/ridge-warning';
 import {
   SaveTargetButton,
   type LightTargetFields,
@@ -12,13 +15,11 @@ import {
 import { useTimeFormat } from '../../hooks/use-clock';
 import { useSearchStartMs } from '../../hooks/use-search-start';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
-import { useShowOnToday } from '../../hooks/use-show-on-today';
 import { HeroCard } from '../../ui/hero-card';
 import { SectionTitle } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
 import { ScrollContent } from '../../ui/scroll-content';
 import { SegmentedControl, type Option } from '../../ui/segmented-control';
-import { VirtualList } from '../../ui/virtual-list';
 import { FacingCompass } from './facing-compass';
 
 type SortKey = 'offsetDeg' | 'closestAtMs';
@@ -39,7 +40,6 @@ export function LightMatchResults({ target, photoCard }: LightMatchResultsProps)
   const { timeZone } = location;
   const timeFormat = useTimeFormat(timeZone);
   const startMs = useSearchStartMs(timeZone);
-  const showOnToday = useShowOnToday();
   const [sortKey, setSortKey] = useState<SortKey>('offsetDeg');
   const { azimuthDeg, altitudeDeg, facingOffsetDeg } = target;
   const result = useMemo(
@@ -66,19 +66,17 @@ export function LightMatchResults({ target, photoCard }: LightMatchResultsProps)
 
   const getFacingDeg = ({ position }: Alignment): number =>
     position.azimuthDeg + (facingOffsetDeg ?? 0);
+  const formatFacing = (match: Alignment): string => `face ${formatBearing(getFacingDeg(match))}`;
   const matches = sortAlignments(result.alignments, sortKey);
   const [firstMatch] = matches;
   const header = firstMatch && (
     <>
-      <HeroCard
+      <AlignmentCard
+        location={location}
+        alignment={firstMatch}
         tone="golden"
-        overline={`${sortKey === 'offsetDeg' ? 'Best' : 'Next'} on ${formatDate(firstMatch.closestAtMs, timeZone, 'full')}`}
-        headline={formatTime(firstMatch.closestAtMs, timeFormat)}
-        lines={[
-          `${formatTimeRange(firstMatch, timeFormat)} · face ${formatBearing(getFacingDeg(firstMatch))}`,
-          ...listRidgeWarnings(location, firstMatch),
-        ]}
-        onPress={() => showOnToday(firstMatch.closestAtMs)}
+        rankLabel={sortKey === 'offsetDeg' ? 'Best' : 'Next'}
+        detailText={`${formatTimeRange(firstMatch, timeFormat)} · ${formatFacing(firstMatch)}`}
       />
       {result.kind === 'altitudeOnly' && (
         <Notice
@@ -104,19 +102,13 @@ export function LightMatchResults({ target, photoCard }: LightMatchResultsProps)
   );
 
   return (
-    <VirtualList
+    <AlignmentList
       header={header}
-      items={matches}
-      getKey={({ closestAtMs }) => String(closestAtMs)}
-      renderRow={(match) => (
-        <AlignmentRow
-          location={location}
-          alignment={match}
-          detailText={`face ${formatBearing(getFacingDeg(match))} · ${match.offsetDeg.toFixed(1)}° off`}
-          planTitle="Matching light"
-          facingAzimuthDeg={getFacingDeg(match)}
-        />
-      )}
+      location={location}
+      alignments={matches}
+      planTitle="Matching light"
+      getDetailText={(match) => `${formatFacing(match)} · ${formatAlignmentOffset(match)}`}
+      getFacingAzimuthDeg={getFacingDeg}
     />
   );
 }

@@ -1,20 +1,20 @@
 import { BODY_NAMES, findAlignments, type CelestialBody } from '@golden-hour/domain/astronomy';
 import { formatAltitude, formatBearing, type GeoLocation } from '@golden-hour/domain/geo';
-import { DAY_MS, formatDate, formatTime } from '@golden-hour/domain/time';
+import { DAY_MS } from '@golden-hour/domain/time';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useMemo, type ReactElement } from 'react';
-import { AlignmentRow } from '../../components/light-targets/alignment-row';
-import { listRidgeWarnings } from '../../components/light-targets/ridge-warning';
+import { AlignmentCard } from '../../components/light-targets/alignment-card';
+import {
+  AlignmentList,
+  formatAlignmentOffset,
+} from '../../components/light-targets/alignment-list';
 import { SaveTargetButton } from '../../components/light-targets/save-target-button';
 import { useTimeFormat } from '../../hooks/use-clock';
 import { useSearchStartMs } from '../../hooks/use-search-start';
 import { useSelectedLocation } from '../../hooks/use-selected-location';
-import { useShowOnToday } from '../../hooks/use-show-on-today';
-import { HeroCard } from '../../ui/hero-card';
 import { ListRow } from '../../ui/list-row';
 import { ListSection, SectionTitle } from '../../ui/list-section';
 import { Notice } from '../../ui/notice';
-import { VirtualList } from '../../ui/virtual-list';
 import { formatSky } from './format-sky';
 import { MissSummary } from './miss-summary';
 import { MovedOriginNotice } from './moved-origin-notice';
@@ -43,7 +43,6 @@ export function PlacementResults({
   const { timeZone } = location;
   const timeFormat = useTimeFormat(timeZone);
   const startMs = useSearchStartMs(timeZone);
-  const showOnToday = useShowOnToday();
   const { spanDays, toleranceDeg } = options;
 
   const query = useMemo(() => {
@@ -75,15 +74,12 @@ export function PlacementResults({
         />
       )}
       {nextMatch && (
-        <HeroCard
+        <AlignmentCard
+          location={location}
+          alignment={nextMatch}
           tone={body === 'sun' ? 'golden' : 'night'}
-          overline={`Next on ${formatDate(nextMatch.closestAtMs, timeZone, 'full')}`}
-          headline={formatTime(nextMatch.closestAtMs, timeFormat)}
-          lines={[
-            formatSky(body, location, nextMatch.closestAtMs),
-            ...listRidgeWarnings(location, nextMatch),
-          ]}
-          onPress={() => showOnToday(nextMatch.closestAtMs)}
+          rankLabel="Next"
+          detailText={formatSky(body, location, nextMatch.closestAtMs)}
         />
       )}
       <ListSection>
@@ -101,19 +97,15 @@ export function PlacementResults({
   );
 
   return (
-    <VirtualList
+    <AlignmentList
       header={header}
-      items={matches}
-      getKey={({ closestAtMs }) => String(closestAtMs)}
-      renderRow={(match) => (
-        <AlignmentRow
-          location={location}
-          alignment={match}
-          detailText={`${match.offsetDeg.toFixed(1)}° off\n${formatSky(body, location, match.closestAtMs)}`}
-          planTitle={`${BODY_NAMES[body]} alignment`}
-          facingAzimuthDeg={target.azimuthDeg}
-        />
-      )}
+      location={location}
+      alignments={matches}
+      planTitle={`${BODY_NAMES[body]} alignment`}
+      getDetailText={(match) =>
+        `${formatAlignmentOffset(match)}\n${formatSky(body, location, match.closestAtMs)}`
+      }
+      getFacingAzimuthDeg={() => target.azimuthDeg}
     />
   );
 }
