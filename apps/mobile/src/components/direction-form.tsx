@@ -1,31 +1,30 @@
 import type { Direction } from '@golden-hour/domain/geo';
 import { ALTITUDE_RULES, AZIMUTH_RULES, parseDecimal } from '@golden-hour/domain/input';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../ui/button';
 import { NumberField } from '../ui/text-field';
-import { useParsedField } from '../ui/use-parsed-field';
+import { useParsedField, type ParsedField } from '../ui/use-parsed-field';
 
-export type DirectionFormProps = {
-  initialDirection?: Direction;
-  submitLabel: string;
-  onSubmit: (direction: Direction) => void;
-  onEditedChange?: (isEdited: boolean) => void;
-};
+type DirectionFields = { azimuth: ParsedField<number>; altitude: ParsedField<number> };
 
-export function DirectionForm({
-  initialDirection,
-  submitLabel,
-  onSubmit,
-  onEditedChange,
-}: DirectionFormProps): ReactElement {
+export function useDirectionFields(initialDirection?: Direction): DirectionFields {
   const azimuth = useParsedField(initialDirection?.azimuthDeg.toFixed(1) ?? '', (text) =>
     parseDecimal(text, AZIMUTH_RULES),
   );
   const altitude = useParsedField(initialDirection?.altitudeDeg.toFixed(1) ?? '', (text) =>
     parseDecimal(text, ALTITUDE_RULES),
   );
-  const isEdited = azimuth.isEdited || altitude.isEdited;
-  useEffect(() => onEditedChange?.(isEdited), [isEdited, onEditedChange]);
+  return { azimuth, altitude };
+}
+
+type DirectionFormProps = {
+  fields: DirectionFields;
+  submitLabel: string;
+  onSubmit: (direction: Direction) => void;
+};
+
+export function DirectionForm({ fields, submitLabel, onSubmit }: DirectionFormProps): ReactElement {
+  const { azimuth, altitude } = fields;
 
   function submitForm(): void {
     azimuth.showError();

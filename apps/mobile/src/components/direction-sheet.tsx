@@ -1,24 +1,34 @@
-import { useState, type ReactElement } from 'react';
+import type { Direction } from '@golden-hour/domain/geo';
+import type { ReactElement } from 'react';
 import { useConfirmedClose } from '../hooks/use-discard-confirmation';
 import { ScrollContent } from '../ui/scroll-content';
 import { Sheet } from '../ui/sheet';
-import { DirectionForm, type DirectionFormProps } from './direction-form';
+import { DirectionForm, useDirectionFields } from './direction-form';
 
-type DirectionSheetProps = Omit<DirectionFormProps, 'onEditedChange'> & {
+type DirectionSheetProps = {
   title: string;
+  initialDirection?: Direction;
+  submitLabel: string;
+  onSubmit: (direction: Direction) => void;
   onClose: () => void;
 };
 
 export function DirectionSheet({
   title,
+  initialDirection,
+  submitLabel,
+  onSubmit,
   onClose,
-  ...formProps
 }: DirectionSheetProps): ReactElement {
-  const [isEdited, setIsEdited] = useState(false);
+  const fields = useDirectionFields(initialDirection);
+  const requestClose = useConfirmedClose(
+    fields.azimuth.isEdited || fields.altitude.isEdited,
+    onClose,
+  );
   return (
-    <Sheet title={title} onClose={useConfirmedClose(isEdited, onClose)}>
+    <Sheet title={title} onClose={requestClose}>
       <ScrollContent>
-        <DirectionForm {...formProps} onEditedChange={setIsEdited} />
+        <DirectionForm fields={fields} submitLabel={submitLabel} onSubmit={onSubmit} />
       </ScrollContent>
     </Sheet>
   );

@@ -16,7 +16,7 @@ import { Column, Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { radius } from '../../ui/tokens';
-import { DirectionForm } from '../direction-form';
+import { DirectionForm, useDirectionFields } from '../direction-form';
 import { CompassCalibration } from './compass-calibration';
 import { Crosshair } from './crosshair';
 import { Viewfinder } from './viewfinder';
@@ -83,6 +83,7 @@ export function CameraDirectionInput(props: CameraDirectionInputProps): ReactEle
   const permission = useCameraPermission();
   const orientation = useCameraDirection(props.location);
   const [cameraError, setCameraError] = useState<string | null>(null);
+  const directionFields = useDirectionFields();
 
   function renderManualEntry(title: string): ReactElement {
     const settingsAction = { label: 'Open Settings', onPress: externalLinks.openAppSettings };
@@ -95,6 +96,7 @@ export function CameraDirectionInput(props: CameraDirectionInputProps): ReactEle
           action={permission === 'denied' ? settingsAction : undefined}
         />
         <DirectionForm
+          fields={directionFields}
           submitLabel={props.submitLabel}
           onSubmit={(direction) => props.onSubmit({ ...direction, source: 'manual' })}
         />

@@ -26,7 +26,9 @@ export function TerrainHorizonButton({ spot }: { spot: Spot | null }): ReactElem
   const hasAccess = useHasFeatureAccess();
   const [isPaywallOpen, setIsPaywallOpen] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
-  const [failure, setFailure] = useState<{ spotId: string; message: string } | null>(null);
+  const [failure, setFailure] = useState<{ spotId: string; status: TerrainHorizonFailure } | null>(
+    null,
+  );
 
   async function requestHorizon(targetSpot: Spot): Promise<void> {
     if (!hasAccess) return setIsPaywallOpen(true);
@@ -34,8 +36,7 @@ export function TerrainHorizonButton({ spot }: { spot: Spot | null }): ReactElem
     setIsBusy(true);
     const status = await fetchTerrainHorizon(store, services, targetSpot);
     setIsBusy(false);
-    if (status !== 'saved')
-      setFailure({ spotId: targetSpot.id, message: FAILURE_MESSAGES[status] });
+    if (status !== 'saved') setFailure({ spotId: targetSpot.id, status });
   }
 
   const buttonProps = {
@@ -51,7 +52,9 @@ export function TerrainHorizonButton({ spot }: { spot: Spot | null }): ReactElem
       ) : (
         <SaveToSpotButton {...buttonProps} onSave={requestHorizon} />
       )}
-      {failure && failure.spotId === spot?.id && <Notice isError message={failure.message} />}
+      {failure && failure.spotId === spot?.id && (
+        <Notice isError message={FAILURE_MESSAGES[failure.status]} />
+      )}
       {isPaywallOpen && !hasAccess && <PaywallSheet onClose={() => setIsPaywallOpen(false)} />}
     </>
   );

@@ -1,7 +1,8 @@
 import { formatCoordinates, type GeoLocation } from '@golden-hour/domain/geo';
 import { useState, type ReactElement } from 'react';
 import { createManualSelection, createSpotSelection } from '../../store/planning-location';
-import type { LocationSelection } from '../../store/schema';
+import { spotsTable, type LocationSelection } from '../../store/schema';
+import { useRow } from '../../store/store-hooks';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { useContentPadding } from '../../ui/scroll-content';
@@ -20,30 +21,25 @@ type MapLocationChooserProps = {
 /** The body of a sheet in which the user taps a point or a saved spot, and confirms it. */
 export function MapLocationChooser({ center, onConfirm }: MapLocationChooserProps): ReactElement {
   const colors = useColors();
-  const [choice, setChoice] = useState<{ selection: LocationSelection; label: string }>();
+  const [selection, setSelection] = useState<LocationSelection | null>(null);
+  const spot = useRow(spotsTable, selection?.kind === 'spot' ? selection.spotId : null);
+  const selectionLabel = selection && (spot?.name ?? formatCoordinates(selection));
 
   return (
     <Column isFlexible style={useContentPadding()}>
       <SpotMap
         {...(center ? { center } : WORLD_VIEW)}
-        pins={choice ? [{ ...choice.selection, color: colors.text }] : []}
-        onPress={(location) =>
-          setChoice({
-            selection: createManualSelection(location),
-            label: formatCoordinates(location),
-          })
-        }
-        onPressSpot={(spot) =>
-          setChoice({ selection: createSpotSelection(spot), label: spot.name })
-        }
+        pins={selection ? [{ ...selection, color: colors.text }] : []}
+        onPress={(location) => setSelection(createManualSelection(location))}
+        onPressSpot={(pressedSpot) => setSelection(createSpotSelection(pressedSpot))}
       />
-      <Text color={choice ? 'text' : 'secondaryText'} isCentered>
-        {choice?.label ?? 'Tap the map to place the pin.'}
+      <Text color={selection ? 'text' : 'secondaryText'} isCentered>
+        {selectionLabel ?? 'Tap the map to place the pin.'}
       </Text>
       <Button
         label="Use this point"
-        isDisabled={!choice}
-        onPress={() => choice && onConfirm(choice.selection)}
+        isDisabled={!selection}
+        onPress={() => selection && onConfirm(selection)}
       />
     </Column>
   );

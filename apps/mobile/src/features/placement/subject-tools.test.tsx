@@ -63,6 +63,16 @@ describe('subject on the map', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/no sky behind it/);
   });
+
+  it('removes the refusal when the elevation is corrected', async () => {
+    await openSubjectSheet();
+    await typeText('Ground elevation at the subject (m)', '0');
+    await pressButton('Find the dates');
+
+    await typeText('Ground elevation at the subject (m)', '500');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
 });
 
 describe('Where to Stand', () => {

@@ -4,7 +4,6 @@ import {
   getSubjectDirection,
   isSubjectBelowHorizon,
   SUBJECT_DISTANCE_RANGE,
-  type Subject,
 } from '@golden-hour/domain/viewpoints';
 import { useState, type ReactElement } from 'react';
 import { useConfirmedClose } from '../../../hooks/use-discard-confirmation';
@@ -36,10 +35,13 @@ export function SubjectTargetSheet({
   const [units] = useSetting(unitsSetting);
   const form = useSubjectForm();
   const observerGround = useElevationField(location, location.spot?.elevationM ?? null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
   const requestClose = useConfirmedClose(form.hasChanges || observerGround.isEdited, onClose);
 
-  function findGeometryError(subject: Subject, groundElevationM: number): string | null {
+  function findGeometryError(): string | null {
+    const { subject } = form;
+    if (!subject || !observerGround.result.ok) return null;
+    const groundElevationM = observerGround.result.value;
     const { minM, maxM } = SUBJECT_DISTANCE_RANGE;
     const { distanceM } = measureSightLine(location, subject);
     if (distanceM < minM || distanceM > maxM) {
@@ -51,14 +53,15 @@ export function SubjectTargetSheet({
       : null;
   }
 
+  const geometryError = findGeometryError();
+
   function submitForm(): void {
+    setWasSubmitted(true);
     observerGround.showError();
     const subject = form.saveSubject();
-    if (!subject || !observerGround.result.ok) return;
-    const message = findGeometryError(subject, observerGround.result.value);
-    setErrorMessage(message);
-    if (message === null)
-      onSubmit(getSubjectDirection(subject, location, observerGround.result.value));
+    if (!subject || !observerGround.result.ok || geometryError !== null) return;
+
+    onSubmit(getSubjectDirection(subject, location, observerGround.result.value));
   }
 
   return (
@@ -69,7 +72,7 @@ export function SubjectTargetSheet({
           label={`Ground elevation where you stand (${getLengthSymbol(units)})`}
           {...observerGround.inputProps}
         />
-        {errorMessage !== null && <Notice isError message={errorMessage} />}
+        {wasSubmitted && geometryError !== null && <Notice isError message={geometryError} />}
         <Button label={submitLabel} onPress={submitForm} />
       </ScrollContent>
     </Sheet>

@@ -17,6 +17,8 @@ export type SubjectForm = {
   coordinates: ParsedField<GeoLocation>;
   height: ParsedField<number>;
   ground: ElevationField;
+  /** Null while a field is invalid. */
+  subject: Subject | null;
   hasChanges: boolean;
   setLocation: (location: GeoLocation) => void;
   /** Stores the subject for both tools and returns it, or shows the errors and returns null. */
@@ -49,22 +51,25 @@ export function useSubjectForm(editedSubject?: Subject): SubjectForm {
     initialSubject && !coordinates.isEdited ? initialSubject.groundElevationM : null,
   );
   const fields = [coordinates, height, ground];
+  const subject =
+    coordinates.result.ok && height.result.ok && ground.result.ok
+      ? {
+          ...coordinates.result.value,
+          heightM: height.result.value,
+          groundElevationM: ground.result.value,
+        }
+      : null;
 
   return {
     coordinates,
     height,
     ground,
+    subject,
     hasChanges: fields.some(({ isEdited }) => isEdited),
     setLocation: (location) => coordinates.setText(formatCoordinatesInput(location)),
     saveSubject() {
       fields.forEach((field) => field.showError());
-      if (!coordinates.result.ok || !height.result.ok || !ground.result.ok) return null;
-      const subject = {
-        ...coordinates.result.value,
-        heightM: height.result.value,
-        groundElevationM: ground.result.value,
-      };
-      setLastSubject(subject);
+      if (subject) setLastSubject(subject);
       return subject;
     },
   };
