@@ -12,6 +12,9 @@ const WESTMINSTER = {
   facingAzimuthDeg: null,
 };
 
+/** A beach 1.3 km from the default location. */
+export const URSA = { name: 'Ursa', lat: 38.7905, lon: -9.4925, timeZone: 'Europe/Lisbon' };
+
 /** Saves a spot at Westminster, unless `fields` say otherwise. */
 export function addSpot(store, { horizonPoints, ...fields } = {}) {
   const spot = createSpot(store, { ...WESTMINSTER, ...fields }, Date.UTC(2027, 0, 1));
