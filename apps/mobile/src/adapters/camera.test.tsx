@@ -188,18 +188,27 @@ describe('captureStill', () => {
 
     expect(unreleasedObjects.size).toBe(0);
   });
+});
 
-  it('leaves no file when detection fails', async () => {
-    FaceDetection.detect.mockRejectedValue(new Error('Face detection failed'));
-
-    await expect(captureStill()).rejects.toThrow('Face detection failed');
-    expect([...mockFiles.keys()]).toEqual([]);
+describe.each([
+  [
+    'detection fails',
+    () => FaceDetection.detect.mockRejectedValue(new Error('Face detection failed')),
+    'Face detection failed',
+  ],
+  ['the still is unreadable', () => mockFiles.set('still.jpg', null), 'Could not load the image'],
+])('captureStill when %s', (_case, arrangeFailure, expectedMessage) => {
+  beforeEach(() => {
+    arrangeFailure();
   });
 
-  it('leaves no file when the still is unreadable', async () => {
-    mockFiles.set('still.jpg', null);
+  it('rejects with the cause', async () => {
+    await expect(captureStill()).rejects.toThrow(expectedMessage);
+  });
 
-    await expect(captureStill()).rejects.toThrow('Could not load the image');
+  it('leaves no file', async () => {
+    await Promise.allSettled([captureStill()]);
+
     expect([...mockFiles.keys()]).toEqual([]);
   });
 });

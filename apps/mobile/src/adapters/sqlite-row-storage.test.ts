@@ -81,13 +81,26 @@ it('saves more values than a statement has variables', async () => {
   expect(await storage.loadRows()).toHaveLength(20_000);
 });
 
-it('applies no change of a save that fills the disk', async () => {
-  const storage = await openStorage();
-  mockDatabase.exec('PRAGMA max_page_count = 10');
+describe('a save that fills the disk', () => {
+  async function openNearlyFullStorage() {
+    const storage = await openStorage();
+    mockDatabase.exec('PRAGMA max_page_count = 10');
+    return storage;
+  }
 
-  await expect(storage.saveRows(createRows(5000))).rejects.toThrow('disk is full');
+  it('rejects with the cause', async () => {
+    const storage = await openNearlyFullStorage();
 
-  expect(await storage.loadRows()).toEqual([]);
+    await expect(storage.saveRows(createRows(5000))).rejects.toThrow('disk is full');
+  });
+
+  it('applies none of its changes', async () => {
+    const storage = await openNearlyFullStorage();
+
+    await Promise.allSettled([storage.saveRows(createRows(5000))]);
+
+    expect(await storage.loadRows()).toEqual([]);
+  });
 });
 
 it('rejects the load of a corrupt file', async () => {

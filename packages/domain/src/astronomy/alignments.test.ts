@@ -71,18 +71,22 @@ describe('findAlignments', () => {
     fc.assert(property, { seed: 4, numRuns: 60 });
   });
 
-  it.each([
+  describe.each([
     ['across north', createQuery('sun', TROMSO, 359.5, 3)],
     ['near the zenith', createQuery('sun', { lat: 22, lon: 0 }, 80, 88)],
     ['near the pole', createQuery('moon', { lat: -89, lon: 40 }, 200, 20)],
     ['on the horizon', createQuery('moon', LONDON, 120, 0)],
-  ])('returns the same minutes as a minute scan %s', (_case, yearQuery) => {
+  ])('for a target %s', (_case, yearQuery) => {
     const interval = { startMs: Date.UTC(2027, 4, 15), endMs: Date.UTC(2027, 5, 25) };
     const query = { ...yearQuery, interval, tolerance: { azimuthDeg: 3, altitudeDeg: 3 } };
-    const expectedMinutesMs = scanMatchingMinutes(query);
 
-    expect(expectedMinutesMs).not.toEqual([]);
-    expect(findAlignments(query).flatMap(listMinutes)).toEqual(expectedMinutesMs);
+    it('finds a match', () => {
+      expect(findAlignments(query)).not.toEqual([]);
+    });
+
+    it('returns the same minutes as a minute scan', () => {
+      expect(findAlignments(query).flatMap(listMinutes)).toEqual(scanMatchingMinutes(query));
+    });
   });
 
   it('finds the minute of a position from astronomy-engine', () => {
