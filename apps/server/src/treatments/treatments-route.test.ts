@@ -23,6 +23,17 @@ it('returns the paywall copy of the row', async () => {
   expect((await fetchTreatments()).paywallCopy.headline).toBe('Keep the light');
 });
 
+it('returns the documented weights when there is no row', async () => {
+  expect((await fetchTreatments()).verdictWeights.portrait).toEqual({
+    harshSun: 55,
+    changingLight: 20,
+    rain: 75,
+    fog: 15,
+    wind: 40,
+    darkness: 75,
+  });
+});
+
 it.each([
   ['has no allocation', { name: 'paused', allocation: 0 }],
   ['is invalid', { name: 'invalid', allocation: 1, verdict_weights: { city: { rain: -5 } } }],

@@ -7,6 +7,14 @@ import { findLightPhases, getLightPhase } from './light-phases';
 import { findNextLightWindow } from './light-windows';
 import { computeReferencePosition, scanStateChanges } from './testing/reference-scan';
 
+function classifyAltitude(altitudeDeg) {
+  if (altitudeDeg >= 6) return 'day';
+  if (altitudeDeg >= -4) return 'golden';
+  if (altitudeDeg >= -6) return 'blue';
+  if (altitudeDeg >= -12) return 'nautical';
+  return altitudeDeg >= -18 ? 'astronomical' : 'night';
+}
+
 describe('getLightPhase', () => {
   it.each([
     [6, 'day'],
@@ -48,7 +56,7 @@ describe('findLightPhases', () => {
     const property = fc.property(locationArbitrary, timeArbitrary, (location, startMs) => {
       const interval = { startMs, endMs: startMs + DAY_MS };
       const changes = scanStateChanges(interval, (timeMs) =>
-        getLightPhase(computeReferencePosition('sun', location, timeMs).geometricAltitudeDeg),
+        classifyAltitude(computeReferencePosition('sun', location, timeMs).geometricAltitudeDeg),
       );
 
       const phases = findLightPhases(location, interval);

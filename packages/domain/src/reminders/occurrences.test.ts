@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { CABO_DA_ROCA } from '../testing/locations';
+import { computeReferencePosition, scanStateChanges } from '../astronomy/testing/reference-scan';
+import { CABO_DA_ROCA, TROMSO } from '../testing/locations';
+import { matchTime } from '../testing/times';
 import { DAY_MS } from '../time';
 import { suggestReminderEvent } from './event-times';
 import { findNextOccurrences, findOccurrences } from './occurrences';
@@ -7,6 +9,21 @@ import { REMINDER_EVENTS, reminderSchema } from './reminder';
 import { SUNSET_REMINDER } from './testing/samples';
 
 const listFireTimes = (occurrences) => occurrences.map(({ fireAtMs }) => fireAtMs);
+
+it('finds the first golden mornings after polar night, as a scan of astronomy-engine does', () => {
+  const location = { ...TROMSO, lat: 72 };
+  const interval = { startMs: Date.UTC(2027, 11, 21), endMs: Date.UTC(2028, 0, 20) };
+  const isAboveBlueHour = (timeMs) =>
+    computeReferencePosition('sun', location, timeMs).geometricAltitudeDeg >= -4;
+  const crossings = scanStateChanges(interval, isAboveBlueHour).filter(({ state }) => state);
+  const rule = { event: 'goldenStartAM', offsetMin: -30 };
+
+  const occurrences = findNextOccurrences(rule, location, interval.startMs, 3);
+
+  expect(listFireTimes(occurrences)).toEqual(
+    [0, 1, 2].map((index) => matchTime(crossings[index].timeMs - 30 * 60_000)),
+  );
+});
 
 it('finds the same occurrences in steps as in one search', () => {
   const queryArbitrary = fc.record({

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { getDistanceM } from '../geo';
 import { findNearestSpots } from './nearest-spots';
-import { sortSpotsByDistance } from './spot-search';
 
 it('finds the nearest spot across the antimeridian', () => {
   const spots = [170, -179].map((lon) => ({ lat: -17, lon }));
@@ -15,10 +14,11 @@ it('agrees with a full sort by distance', () => {
     lon: fc.integer({ min: -180, max: 180 }),
   });
   const property = fc.property(fc.array(locationArbitrary), locationArbitrary, (spots, origin) => {
-    const listDistances = (nearest) => nearest.map((spot) => getDistanceM(origin, spot));
+    const listDistancesM = (nearest) => nearest.map((spot) => getDistanceM(origin, spot));
+    const sortedDistancesM = listDistancesM(spots).sort((firstM, secondM) => firstM - secondM);
 
-    expect(listDistances(findNearestSpots(spots, origin, 3))).toEqual(
-      listDistances(sortSpotsByDistance(spots, origin).slice(0, 3)),
+    expect(listDistancesM(findNearestSpots(spots, origin, 3))).toEqual(
+      sortedDistancesM.slice(0, 3),
     );
   });
 
