@@ -1,10 +1,10 @@
 import {
+  openTab,
   renderApp,
   returnFromBackground,
   selectOption,
 } from '@golden-hour/dev-mobile/testing/render-app';
 import { addSpot } from '@golden-hour/dev-mobile/testing/spots';
-import { openTab } from '@golden-hour/dev-mobile/testing/tabs';
 import { PAYWALL_TEXT, renderAppAfterTrial } from '@golden-hour/dev-mobile/testing/trial';
 import { screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';

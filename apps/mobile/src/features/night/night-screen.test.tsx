@@ -1,11 +1,11 @@
 import {
   advanceTime,
+  openTab,
   pressButton,
   renderApp,
   runAction,
 } from '@golden-hour/dev-mobile/testing/render-app';
 import { addSelectedSpot, createRidge } from '@golden-hour/dev-mobile/testing/spots';
-import { openTab } from '@golden-hour/dev-mobile/testing/tabs';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const CABO_DA_ROCA = { lat: 38.7804, lon: -9.4989, timeZone: 'Europe/Lisbon' };

@@ -1,4 +1,5 @@
 import {
+  openTab,
   pressButton,
   renderApp,
   returnFromBackground,
@@ -7,7 +8,6 @@ import {
   typeText,
 } from '@golden-hour/dev-mobile/testing/render-app';
 import { addSelectedSpot } from '@golden-hour/dev-mobile/testing/spots';
-import { openTab } from '@golden-hour/dev-mobile/testing/tabs';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { lightTargetsTable, spotsTable } from '../../store/schema';
 
