@@ -8,10 +8,10 @@ import { addSelectedSpot } from '@golden-hour/dev-mobile/testing/spots';
 import { screen } from '@testing-library/react-native';
 
 describe('check 3: the forecast of a saved spot in airplane mode', () => {
-  const arrange = ({ store }) => addSelectedSpot(store);
+  const selectSpot = ({ store }) => addSelectedSpot(store);
 
   it('asks for a connection when nothing is cached', async () => {
-    await renderApp({ offline: 'true', arrange });
+    await renderApp({ offline: 'true', arrange: selectSpot });
 
     expect(screen.getByText('Forecast needs a connection')).toBeOnTheScreen();
   });
@@ -20,7 +20,7 @@ describe('check 3: the forecast of a saved spot in airplane mode', () => {
     const { services } = await renderApp({
       url: '/forecast',
       now: '2027-04-09T10:00:00Z',
-      arrange,
+      arrange: selectSpot,
     });
     await advanceTime(10_000);
 

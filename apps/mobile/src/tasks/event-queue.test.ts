@@ -10,7 +10,7 @@ beforeEach(async () => {
   sendEvents = jest.spyOn(services.eventSink, 'sendEvents');
 });
 
-async function trackOffline(eventCount) {
+async function trackEventsOffline(eventCount) {
   services.connectivity.setIsOnline(false);
   await Promise.all(
     Array.from({ length: eventCount }, () => trackEvent(store, services, 'paywall_shown')),
@@ -49,7 +49,7 @@ it('keeps the install id across a restart', async () => {
 });
 
 it('keeps an unsent event across a restart', async () => {
-  await trackOffline(1);
+  await trackEventsOffline(1);
 
   await flushEvents(await reopenStore(), services);
 
@@ -60,7 +60,7 @@ it.each([
   ['2027-04-10T09:59:00Z', 1],
   ['2027-04-10T10:01:00Z', 0],
 ])('at %s, sends %d events of the previous day', async (isoTime, expectedCount) => {
-  await trackOffline(1);
+  await trackEventsOffline(1);
   services.clock.setTime(isoTime);
 
   await flushEvents(store, services);
@@ -69,7 +69,7 @@ it.each([
 });
 
 it('splits a long queue into batches of 50', async () => {
-  await trackOffline(60);
+  await trackEventsOffline(60);
 
   await flushEvents(store, services);
 

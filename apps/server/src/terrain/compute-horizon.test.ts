@@ -42,9 +42,9 @@ it.each([
 );
 
 it('interpolates the ground elevation', async () => {
-  const slope = ({ lat, lon }) => 500 + 20_000 * (lat - 45) + 10_000 * (lon - 7);
+  const getSlopeElevationM = ({ lat, lon }) => 500 + 20_000 * (lat - 45) + 10_000 * (lon - 7);
 
-  expect((await computeHorizon(createLoader(slope), ORIGIN)).elevationM).toBe(500);
+  expect((await computeHorizon(createLoader(getSlopeElevationM), ORIGIN)).elevationM).toBe(500);
 });
 
 // The dip of the sea horizon is 1.8′ × √(eye height in metres).
@@ -52,10 +52,10 @@ it.each([
   [100, -0.3],
   [3000, -1.64],
 ])('ignores the sea floor around an island %d m high', async (heightM, expectedDeg) => {
-  const island = ({ lat, lon }) =>
+  const getIslandElevationM = ({ lat, lon }) =>
     Math.abs(lat - 45) + Math.abs(lon - 7) < 0.0005 ? heightM : -3000;
 
-  const horizon = await computeHorizon(createLoader(island), ORIGIN);
+  const horizon = await computeHorizon(createLoader(getIslandElevationM), ORIGIN);
 
   expect(listAltitudes(horizon)).toEqual([expectedDeg]);
 });

@@ -58,10 +58,10 @@ export function findClosestApproach({
   const { hourAngleTurns } = convertToEquatorial(body, location.lat, target);
   const minAltitudeDeg =
     getGeometricAltitudeDeg(Math.min(0, target.altitudeDeg)) + BODY_LIMITS[body].meanParallaxDeg;
-  const getArcTurns = (turns: number): number =>
+  const getArcTurns = (passTurns: number): number =>
     getSemidiurnalArcTurns(
       location.lat * RADIANS_PER_DEGREE,
-      motion.getDeclinationRad(motion.findHourAngleTimeMs(turns)),
+      motion.getDeclinationRad(motion.findHourAngleTimeMs(passTurns)),
       minAltitudeDeg * RADIANS_PER_DEGREE,
     );
   const limitHourAngle = (arcTurns: number): number =>

@@ -59,10 +59,10 @@ function listCandidates({
   const candidates: Candidate[] = [];
   const lastTurns =
     motion.getMeanHourAngleTurns(interval.endMs) + radiusTurns + MAX_MEAN_ERROR_TURNS;
-  let turns =
+  let passTurns =
     Math.floor(motion.getMeanHourAngleTurns(interval.startMs) - hourAngleTurns) + hourAngleTurns;
-  while (turns <= lastTurns) {
-    const centerMs = motion.findHourAngleTimeMs(turns);
+  while (passTurns <= lastTurns) {
+    const centerMs = motion.findHourAngleTimeMs(passTurns);
     const gapDeg = Math.abs(
       motion.getDeclinationRad(centerMs) / RADIANS_PER_DEGREE - declinationDeg,
     );
@@ -73,7 +73,7 @@ function listCandidates({
         Math.ceil(Math.min(interval.endMs, centerMs + radiusMs) / MINUTE_MS) * MINUTE_MS;
       candidates.push({ startMs, endMs, centerMs });
     }
-    turns += Math.max(1, Math.ceil((gapDeg - maxGapDeg) / maxDeclinationDegPerDay));
+    passTurns += Math.max(1, Math.ceil((gapDeg - maxGapDeg) / maxDeclinationDegPerDay));
   }
   return candidates;
 }

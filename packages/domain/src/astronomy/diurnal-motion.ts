@@ -84,8 +84,12 @@ export function findAltitudeExtremes(
 
   let timesMs: number[] = [];
   let timeMs = -Infinity;
-  for (let turns = Math.floor(2 * earliestTurns) / 2; timeMs < interval.endMs; turns += 0.5) {
-    timeMs = Math.max(timeMs, findAltitudeExtremeMs(motion, location.lat, turns));
+  for (
+    let hourAngleTurns = Math.floor(2 * earliestTurns) / 2;
+    timeMs < interval.endMs;
+    hourAngleTurns += 0.5
+  ) {
+    timeMs = Math.max(timeMs, findAltitudeExtremeMs(motion, location.lat, hourAngleTurns));
     if (timeMs <= interval.startMs) timesMs = [];
     timesMs.push(timeMs);
   }
@@ -101,13 +105,13 @@ export function findHourAngleTimes(
 ): number[] {
   const motion = createDiurnalMotion(object, location.lon);
   const timesMs: number[] = [];
-  let turns =
+  let hourAngleTurns =
     Math.floor(motion.getMeanHourAngleTurns(interval.startMs) - fractionTurns) + fractionTurns;
-  let timeMs = Math.round(motion.findHourAngleTimeMs(turns));
+  let timeMs = Math.round(motion.findHourAngleTimeMs(hourAngleTurns));
   while (timeMs < interval.endMs) {
     if (timeMs >= interval.startMs) timesMs.push(timeMs);
-    turns += 1;
-    timeMs = Math.round(motion.findHourAngleTimeMs(turns));
+    hourAngleTurns += 1;
+    timeMs = Math.round(motion.findHourAngleTimeMs(hourAngleTurns));
   }
   return timesMs;
 }

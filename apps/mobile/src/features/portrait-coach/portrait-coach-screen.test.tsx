@@ -102,8 +102,8 @@ describe('the backlight walk', () => {
     ['metric', 275, '0 m'],
     ['imperial', 310, '7 ft'],
   ])('counts in %s units at a heading of %d°', async (units, azimuthDeg, expectedText) => {
-    const arrange = ({ store }) => unitsSetting.setValue(store, units);
-    const { services } = await measureLook('Backlight', { faces: 'distant', arrange });
+    const setUnits = ({ store }) => unitsSetting.setValue(store, units);
+    const { services } = await measureLook('Backlight', { faces: 'distant', arrange: setUnits });
 
     await turnCamera(services, azimuthDeg);
 
@@ -126,22 +126,25 @@ describe('the backlight walk', () => {
 });
 
 describe('with a far-away spot selected', () => {
-  const arrange = ({ store }) => addSelectedSpot(store, SYDNEY);
+  const selectSydney = ({ store }) => addSelectedSpot(store, SYDNEY);
 
   it('uses the sun at the position of the device', async () => {
-    await measureLook('Backlight', { arrange });
+    await measureLook('Backlight', { arrange: selectSydney });
 
     expect(screen.getByRole('heading', { name: /Walk to your right/ })).toBeOnTheScreen();
   });
 
   it('names the assumed location without location access', async () => {
-    await openCoach({ arrange, denied: 'location' });
+    await openCoach({ arrange: selectSydney, denied: 'location' });
 
     expect(screen.getByText('Assuming you are at Sydney')).toBeOnTheScreen();
   });
 
   it('corrects the advice when the position is found later', async () => {
-    const { services } = await measureLook('Backlight', { arrange, gps: 'unavailable' });
+    const { services } = await measureLook('Backlight', {
+      arrange: selectSydney,
+      gps: 'unavailable',
+    });
     services.geolocation.setResult({ status: 'found', location: { lat: 38.78, lon: -9.5 } });
 
     await pressButton('Locate me');
