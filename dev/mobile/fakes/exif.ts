@@ -8,10 +8,10 @@ type ExifFields = {
 };
 type Entry = { tag: number; type: number; count: number; bytes: number[] };
 
-const ROOT_OFFSET = 8;
-const EXIF_OFFSET = 64;
-const GPS_OFFSET = 192;
-const FILE_SIZE = 384;
+const ROOT_OFFSET_BYTES = 8;
+const EXIF_OFFSET_BYTES = 64;
+const GPS_OFFSET_BYTES = 192;
+const FILE_SIZE_BYTES = 384;
 
 function encodeInteger(value: number, byteCount: number): number[] {
   return Array.from({ length: byteCount }, (_, index) => (value >>> (8 * index)) & 0xff);
@@ -57,8 +57,8 @@ export function encodeExif({
   magneticHeadingDeg,
 }: ExifFields): Uint8Array {
   const rootEntries = [
-    { tag: 0x8769, type: 4, count: 1, bytes: encodeInteger(EXIF_OFFSET, 4) },
-    { tag: 0x8825, type: 4, count: 1, bytes: encodeInteger(GPS_OFFSET, 4) },
+    { tag: 0x8769, type: 4, count: 1, bytes: encodeInteger(EXIF_OFFSET_BYTES, 4) },
+    { tag: 0x8825, type: 4, count: 1, bytes: encodeInteger(GPS_OFFSET_BYTES, 4) },
   ];
   const exifEntries = [createTextEntry(0x9003, localDateTime), createTextEntry(0x9011, utcOffset)];
   const gpsEntries: Entry[] = [];
@@ -76,10 +76,10 @@ export function encodeExif({
   if (magneticHeadingDeg !== undefined)
     gpsEntries.push(createTextEntry(16, 'M'), createRationalEntry(17, [magneticHeadingDeg]));
 
-  const bytes = new Uint8Array(FILE_SIZE);
-  bytes.set([0x49, 0x49, 42, 0, ROOT_OFFSET]);
-  bytes.set(encodeDirectory(rootEntries, ROOT_OFFSET), ROOT_OFFSET);
-  bytes.set(encodeDirectory(exifEntries, EXIF_OFFSET), EXIF_OFFSET);
-  bytes.set(encodeDirectory(gpsEntries, GPS_OFFSET), GPS_OFFSET);
+  const bytes = new Uint8Array(FILE_SIZE_BYTES);
+  bytes.set([0x49, 0x49, 42, 0, ROOT_OFFSET_BYTES]);
+  bytes.set(encodeDirectory(rootEntries, ROOT_OFFSET_BYTES), ROOT_OFFSET_BYTES);
+  bytes.set(encodeDirectory(exifEntries, EXIF_OFFSET_BYTES), EXIF_OFFSET_BYTES);
+  bytes.set(encodeDirectory(gpsEntries, GPS_OFFSET_BYTES), GPS_OFFSET_BYTES);
   return bytes;
 }

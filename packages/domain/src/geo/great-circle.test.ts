@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { getAzimuthDifferenceDeg, getBearingDeg, getDestination, getDistanceM } from '.';
 
 const ORIGIN = { lat: 0, lon: 0 };
-const createRange = (min, max) => fc.double({ min, max, noNaN: true });
+const createRangeArbitrary = (min, max) => fc.double({ min, max, noNaN: true });
 const routeArbitrary = fc.record({
-  from: fc.record({ lat: createRange(-85, 85), lon: createRange(-180, 180) }),
-  bearingDeg: createRange(0, 360),
-  distanceM: createRange(5, 300_000),
+  from: fc.record({ lat: createRangeArbitrary(-85, 85), lon: createRangeArbitrary(-180, 180) }),
+  bearingDeg: createRangeArbitrary(0, 360),
+  distanceM: createRangeArbitrary(5, 300_000),
 });
 
 it('measures one degree of the equator', () => {

@@ -2,18 +2,23 @@ import { applyOrientationOffset, computeCalibrationOffset } from './calibration'
 import { computeDeviceOrientation } from './device-axes';
 import { getMagneticDeclinationDeg } from './magnetic-declination';
 
-const RADIANS = Math.PI / 180;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 function createAttitude(alphaDeg, betaDeg, gammaDeg = 0) {
-  return { alphaRad: alphaDeg * RADIANS, betaRad: betaDeg * RADIANS, gammaRad: gammaDeg * RADIANS };
+  return {
+    alphaRad: alphaDeg * RADIANS_PER_DEGREE,
+    betaRad: betaDeg * RADIANS_PER_DEGREE,
+    gammaRad: gammaDeg * RADIANS_PER_DEGREE,
+  };
 }
 
 /** Decomposes Rz(−azimuth)·Rx(90° + pitch)·Rz(roll) into the Euler angles that a sensor reports. */
 function createCameraAttitude(azimuthDeg, pitchDeg, rollDeg) {
-  const [tiltRad, rollRad] = [(90 + pitchDeg) * RADIANS, rollDeg * RADIANS];
+  const [tiltRad, rollRad] = [(90 + pitchDeg) * RADIANS_PER_DEGREE, rollDeg * RADIANS_PER_DEGREE];
   return {
     alphaRad:
-      Math.atan2(Math.sin(rollRad), Math.cos(tiltRad) * Math.cos(rollRad)) - azimuthDeg * RADIANS,
+      Math.atan2(Math.sin(rollRad), Math.cos(tiltRad) * Math.cos(rollRad)) -
+      azimuthDeg * RADIANS_PER_DEGREE,
     betaRad: Math.asin(Math.sin(tiltRad) * Math.cos(rollRad)),
     gammaRad: Math.atan2(-Math.sin(tiltRad) * Math.sin(rollRad), Math.cos(tiltRad)),
   };

@@ -94,12 +94,12 @@ describe('resolveCaptureTime', () => {
   );
 
   it('never returns NaN', () => {
-    const createText = (pattern) => fc.oneof(fc.string(), fc.stringMatching(pattern));
+    const createTextArbitrary = (pattern) => fc.oneof(fc.string(), fc.stringMatching(pattern));
     const tagsArbitrary = fc.record({
-      localDateTime: createText(/^20\d\d:[01]\d:[0-3]\d [0-2]\d:[0-6]\d:[0-6]\d$/),
-      utcOffset: createText(/^[+-][01]\d:\d\d$/),
-      gpsDate: createText(/^20\d\d:[01]\d:[0-3]\d$/),
-      gpsTime: createText(/^[0-2]\d:\d\d?:\d\d?$/),
+      localDateTime: createTextArbitrary(/^20\d\d:[01]\d:[0-3]\d [0-2]\d:[0-6]\d:[0-6]\d$/),
+      utcOffset: createTextArbitrary(/^[+-][01]\d:\d\d$/),
+      gpsDate: createTextArbitrary(/^20\d\d:[01]\d:[0-3]\d$/),
+      gpsTime: createTextArbitrary(/^[0-2]\d:\d\d?:\d\d?$/),
     });
 
     const property = fc.property(tagsArbitrary, (tags) => {

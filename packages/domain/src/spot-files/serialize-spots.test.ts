@@ -11,11 +11,12 @@ const SPOT = {
   timeZone: null,
 };
 
-const createDegrees = (max) => fc.integer({ min: -max * 1e7, max: max * 1e7 }).map((n) => n / 1e7);
+const createDegreesArbitrary = (max) =>
+  fc.integer({ min: -max * 1e7, max: max * 1e7 }).map((n) => n / 1e7);
 const spotArbitrary = fc.record({
   name: fc.stringMatching(/^[!-~é山]{1,60}$/),
-  lat: createDegrees(90),
-  lon: createDegrees(180),
+  lat: createDegreesArbitrary(90),
+  lon: createDegreesArbitrary(180),
   elevationM: fc.constantFrom(null, 0, -12.5, 3776),
   facingAzimuthDeg: fc.constantFrom(null, 0, 271.5),
   timeZone: fc.constantFrom(null, 'Asia/Tokyo', 'UTC+2'),

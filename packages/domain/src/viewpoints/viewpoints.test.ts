@@ -44,17 +44,17 @@ describe('computeViewpoint', () => {
   });
 
   it('returns a position from which the alignment search finds the same minute', () => {
-    const createRange = (min, max) => fc.noBias(fc.integer({ min, max }));
+    const createRangeArbitrary = (min, max) => fc.noBias(fc.integer({ min, max }));
     const queryArbitrary = fc.record({
       body: bodyArbitrary,
       subject: fc.record({
-        lat: createRange(-70, 70),
-        lon: createRange(-180, 180),
-        groundElevationM: createRange(100, 500),
-        heightM: createRange(5, 300),
+        lat: createRangeArbitrary(-70, 70),
+        lon: createRangeArbitrary(-180, 180),
+        groundElevationM: createRangeArbitrary(100, 500),
+        heightM: createRangeArbitrary(5, 300),
       }),
-      distanceM: createRange(500, 30_000),
-      groundElevationM: createRange(0, 100),
+      distanceM: createRangeArbitrary(500, 30_000),
+      groundElevationM: createRangeArbitrary(0, 100),
     });
     const property = fc.property(queryArbitrary, timeArbitrary, (query, startMs) => {
       const day = { startMs, endMs: startMs + DAY_MS };
