@@ -40,8 +40,8 @@ describe('findHandheldSettings', () => {
     });
 
     it('stays within a third of a stop', () => {
-      const errorsStops = foundResults.map((result) =>
-        Math.abs(computeExposureValue(result) - result.exposureValue),
+      const errorsStops = foundResults.map(({ iso, shutterSec, fNumber, exposureValue }) =>
+        Math.abs(Math.log2((100 * fNumber ** 2) / (shutterSec * iso)) - exposureValue),
       );
 
       expect(Math.max(...errorsStops)).toBeLessThanOrEqual(1 / 3);
