@@ -1,4 +1,4 @@
-import { formatCount, formatInteger } from '@golden-hour/domain/units';
+import { formatCount } from '@golden-hour/domain/units';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
@@ -58,7 +58,7 @@ export function ImportSummary({ result, onUndone }: ImportSummaryProps): ReactEl
             <ListRow
               key={label}
               title={label}
-              value={formatInteger(count)}
+              value={formatCount(count, 'point')}
               subtitle={namesText || undefined}
             />
           ))}
